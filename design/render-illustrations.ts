@@ -2,7 +2,7 @@
  * Renders the SVG sources to the raster assets of the app and the console.
  *
  * The watercolour filters need a browser. Each source is inlined in a page together with
- * definitions.svg, which holds the shared filters, gradients and shapes.
+ * definitions.svg, which holds the shared filters and gradients.
  *
  * Usage: npm run render:illustrations [-- <source name>...]
  */
@@ -10,7 +10,7 @@ import { mkdir, readdir, readFile } from 'node:fs/promises';
 import path from 'node:path';
 
 import { chromium, type Page } from '@playwright/test';
-import sharp from 'sharp';
+import sharp, { type Sharp } from 'sharp';
 import which from 'which';
 
 interface Asset {
@@ -32,7 +32,11 @@ const SOURCE_DIRECTORY = path.join(DESIGN_DIRECTORY, 'illustrations');
 const LOGO_PATH = path.join(DESIGN_DIRECTORY, 'logo.svg');
 
 const PIXEL_RATIO = 3;
-const WEBP_OPTIONS = { quality: 72, alphaQuality: 60, effort: 5, smartSubsample: true };
+const WEBP_OPTIONS = { quality: 70, effort: 5, smartSubsample: true };
+/** Alpha values up to this threshold include two overlapping washes of a dark variant. */
+const LOW_ALPHA_THRESHOLD = 76;
+const LOW_ALPHA_STEP = 2;
+const HIGH_ALPHA_STEP = 17;
 /** Keeps the logo inside Android's safe zone, a circle of 66 dp on a 108 dp canvas. */
 const ADAPTIVE_ICON_PADDING_RATIO = 0.17;
 
@@ -41,11 +45,17 @@ const NO_WASH_CSS = '.wash { display: none }';
 const SILHOUETTE_CSS = `
   .wash, .veins { display: none }
   [filter] { filter: none }
-  path { fill: white }
-  .roots { fill: none; stroke: white; stroke-width: 6 }`;
+  #mark { mask: url(#veinMask) }
+  #mark path { fill: white }
+  #mark .roots { fill: none; stroke: white; stroke-width: 6 }`;
 
 const LOGO_ASSETS: Omit<Asset, 'sourcePath'>[] = [
-  { outputPath: 'mobile/assets/app/icon.png', width: 1024, paddingRatio: 0.03, background: '#FAF7F3' },
+  {
+    outputPath: 'mobile/assets/app/icon.png',
+    width: 1024,
+    paddingRatio: 0.03,
+    background: '#FAF7F3',
+  },
   {
     outputPath: 'mobile/assets/app/adaptive-icon.png',
     width: 1024,
@@ -121,12 +131,30 @@ async function captureAsset(page: Page, definitions: string, asset: Asset): Prom
   return page.locator('main').screenshot({ omitBackground: true });
 }
 
+/**
+ * Reduces the number of alpha levels, which dominates the WebP file size. The encoder's own
+ * `alphaQuality` option leaves too few low levels and causes banding in the dark wash.
+ */
+async function quantizeAlpha(screenshot: Buffer): Promise<Sharp> {
+  const { data, info } = await sharp(screenshot)
+    .ensureAlpha()
+    .raw()
+    .toBuffer({ resolveWithObject: true });
+  for (let offset = info.channels - 1; offset < data.length; offset += info.channels) {
+    const alpha = data.readUInt8(offset);
+    const step = alpha <= LOW_ALPHA_THRESHOLD ? LOW_ALPHA_STEP : HIGH_ALPHA_STEP;
+    data.writeUInt8(Math.round(alpha / step) * step, offset);
+  }
+  return sharp(data, { raw: { width: info.width, height: info.height, channels: info.channels } });
+}
+
 async function writeAsset(screenshot: Buffer, asset: Asset): Promise<void> {
   const outputPath = path.join(ROOT_DIRECTORY, asset.outputPath);
-  const image = sharp(screenshot);
+  const isWebp = outputPath.endsWith('.webp');
+  const image = isWebp ? await quantizeAlpha(screenshot) : sharp(screenshot);
   if (asset.width) image.resize(asset.width, asset.width);
   if (asset.background) image.flatten({ background: asset.background });
-  if (outputPath.endsWith('.webp')) image.webp(WEBP_OPTIONS);
+  if (isWebp) image.webp(WEBP_OPTIONS);
   else image.png({ compressionLevel: 9, adaptiveFiltering: true });
 
   await mkdir(path.dirname(outputPath), { recursive: true });
