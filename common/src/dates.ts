@@ -1,0 +1,44 @@
+import { TZDate } from '@date-fns/tz';
+import { addDays } from 'date-fns/addDays';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { formatISO } from 'date-fns/formatISO';
+import { parseISO } from 'date-fns/parseISO';
+
+export const PRACTICE_TIME_ZONE = 'Europe/Amsterdam';
+
+/** A day without a time or a zone, as `yyyy-MM-dd`. */
+export type CalendarDate = string;
+
+/** Returns a date whose getters, and so date-fns, read the practice's wall clock. */
+export function toPracticeTime(instant: string | number | Date): TZDate {
+  return new TZDate(new Date(instant), PRACTICE_TIME_ZONE);
+}
+
+/** Returns the calendar date of `instant` in the practice's time zone. */
+export function getPracticeDate(instant: string | number | Date): CalendarDate {
+  return formatISO(toPracticeTime(instant), { representation: 'date' });
+}
+
+/** Returns the ISO instant at which the practice's wall clock shows `date` and `time` (HH:mm). */
+export function toInstant(date: CalendarDate, time: string): string {
+  const day = parseISO(date);
+  const [hours = 0, minutes = 0] = time.split(':').map(Number);
+  const practiceTime = new TZDate(
+    day.getFullYear(),
+    day.getMonth(),
+    day.getDate(),
+    hours,
+    minutes,
+    PRACTICE_TIME_ZONE,
+  );
+  return new Date(practiceTime.getTime()).toISOString();
+}
+
+export function addCalendarDays(date: CalendarDate, dayCount: number): CalendarDate {
+  return formatISO(addDays(parseISO(date), dayCount), { representation: 'date' });
+}
+
+/** Returns the number of days from `start` to `end`; negative when `end` is earlier. */
+export function countDaysBetween(start: CalendarDate, end: CalendarDate): number {
+  return differenceInCalendarDays(parseISO(end), parseISO(start));
+}
