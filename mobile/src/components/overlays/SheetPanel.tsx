@@ -1,0 +1,91 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import Animated, { FadeIn, FadeOut, SlideInDown, SlideOutDown } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import type { Tone } from '../../theme/colors';
+import { createThemedStyles } from '../../theme/createThemedStyles';
+import { radius, spacing } from '../../theme/metrics';
+import { IconButton } from '../controls/IconButton';
+import { useAnnouncement } from '../feedback/useAnnouncement';
+import type { IconName } from '../surfaces/Icon';
+import { IconSquare } from '../surfaces/IconSquare';
+import { Heading } from '../text/Heading';
+
+export interface SheetPanelProps {
+  title: string;
+  onClose: () => void;
+  children: ReactNode;
+  icon?: IconName;
+  tone?: Tone;
+  /** Pass false when the children have a cancel button. */
+  hasCloseButton?: boolean;
+}
+
+const TRANSITION_MS = 250;
+
+export function SheetPanel({
+  title,
+  onClose,
+  children,
+  icon,
+  tone,
+  hasCloseButton = true,
+}: SheetPanelProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { top, bottom } = useSafeAreaInsets();
+  useAnnouncement(title);
+
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.overlay}>
+      <Animated.View entering={FadeIn} exiting={FadeOut} style={styles.scrim}>
+        <Pressable
+          aria-hidden
+          accessible={false}
+          onPress={onClose}
+          style={StyleSheet.absoluteFill}
+        />
+      </Animated.View>
+      <Animated.View
+        role="dialog"
+        aria-label={title}
+        onAccessibilityEscape={onClose}
+        entering={SlideInDown.duration(TRANSITION_MS)}
+        exiting={SlideOutDown.duration(TRANSITION_MS)}
+        style={[styles.panel, { marginTop: top + spacing.xxl }]}
+      >
+        <ScrollView
+          alwaysBounceVertical={false}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[styles.content, { paddingBottom: bottom + spacing.lg }]}
+        >
+          {icon && <IconSquare icon={icon} tone={tone} />}
+          <View style={styles.titleRow}>
+            <Heading style={styles.title}>{title}</Heading>
+            {hasCloseButton && (
+              <IconButton icon="close" accessibilityLabel={t('common.close')} onPress={onClose} />
+            )}
+          </View>
+          {children}
+        </ScrollView>
+      </Animated.View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  overlay: { ...StyleSheet.absoluteFill, justifyContent: 'flex-end' },
+  scrim: { ...StyleSheet.absoluteFill, backgroundColor: colors.scrim },
+  panel: {
+    flexShrink: 1,
+    overflow: 'hidden',
+    backgroundColor: colors.surface,
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+  },
+  content: { gap: spacing.md, padding: spacing.xxl },
+  titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  title: { flex: 1 },
+}));
