@@ -9,14 +9,33 @@ export const PRACTICE_TIME_ZONE = 'Europe/Amsterdam';
 /** A day without a time or a zone, as `yyyy-MM-dd`. */
 export type CalendarDate = string;
 
-/** Returns a date whose getters, and so date-fns, read the practice's wall clock. */
+// TZDate needs `timeZoneName: 'longOffset'`, which Hermes lacks; these options work there too.
+const practiceDateFormat = new Intl.DateTimeFormat('en-US', {
+  timeZone: PRACTICE_TIME_ZONE,
+  year: 'numeric',
+  month: '2-digit',
+  day: '2-digit',
+});
+const practiceClockFormat = new Intl.DateTimeFormat('en-GB', {
+  timeZone: PRACTICE_TIME_ZONE,
+  hour: '2-digit',
+  minute: '2-digit',
+  hour12: false,
+});
+
+/** Returns a date whose getters read the practice's wall clock. Does not work on Hermes. */
 export function toPracticeTime(instant: string | number | Date): TZDate {
   return new TZDate(new Date(instant), PRACTICE_TIME_ZONE);
 }
 
 /** Returns the calendar date of `instant` in the practice's time zone. */
 export function getPracticeDate(instant: string | number | Date): CalendarDate {
-  return formatISO(toPracticeTime(instant), { representation: 'date' });
+  return practiceDateFormat.format(new Date(instant)).replace(/(\d+)\/(\d+)\/(\d+)/, '$3-$1-$2');
+}
+
+/** Returns the practice's wall clock at `instant`, as `HH:mm`. */
+export function getPracticeClockTime(instant: string | number | Date): string {
+  return practiceClockFormat.format(new Date(instant));
 }
 
 /** Returns the ISO instant at which the practice's wall clock shows `date` and `time` (HH:mm). */
