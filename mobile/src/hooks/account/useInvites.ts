@@ -1,0 +1,6 @@
+import type { InviteActions } from '../../services/account/invites';
+import { useServices } from '../useServices';
+
+export function useInvites(): InviteActions {
+  return useServices().invites;
+}

@@ -1,0 +1,6 @@
+import type { SignInActions } from '../../services/account/signIn';
+import { useServices } from '../useServices';
+
+export function useSignIn(): SignInActions {
+  return useServices().signIn;
+}

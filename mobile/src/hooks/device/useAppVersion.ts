@@ -1,0 +1,5 @@
+import { useDevice } from './useDevice';
+
+export function useAppVersion(): string {
+  return useDevice().gateways.appVersion;
+}

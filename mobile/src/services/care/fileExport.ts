@@ -1,0 +1,60 @@
+import { getExportUrl } from '../../api/dossiers';
+import type { OutgoingFile } from '../../gateways/externalApps';
+import type { Gateways } from '../../gateways/Gateways';
+import type { SessionStore } from '../../store/sessionStore';
+import { getSessionClient } from '../account/session';
+import { createReadableFileName, FILE_TYPES, type FileKind, type MediaKind } from './fileNames';
+import { rethrowAsApiError, type MediaService } from './media';
+
+export interface MediaExport {
+  key: string;
+  kind: MediaKind;
+  /** A readable name, without an extension. */
+  name: string;
+}
+
+export function createFileExportService(
+  { files, network, sharing }: Gateways,
+  sessionStore: SessionStore,
+  media: MediaService,
+) {
+  async function createOutgoingFile(
+    name: string,
+    kind: FileKind,
+    writeFile: (fileName: string) => Promise<string>,
+  ): Promise<OutgoingFile> {
+    // The previous file was kept until now: Android's share targets read it after the sheet closes.
+    files.exports.erase();
+    const fileName = createReadableFileName(name, kind);
+    const { mimeType, typeIdentifier } = FILE_TYPES[kind];
+    return { uri: await writeFile(fileName), fileName, mimeType, typeIdentifier };
+  }
+
+  async function copyMedia({ key, kind, name }: MediaExport): Promise<OutgoingFile> {
+    const sourceUri = await media.loadMedia(key, kind);
+    return createOutgoingFile(name, kind, (fileName) =>
+      files.exports.copyFile(sourceUri, fileName),
+    );
+  }
+
+  function downloadArchive(dossierId: string, fileName: string): Promise<string> {
+    const client = getSessionClient(sessionStore);
+    const request = { url: getExportUrl(network.apiUrl, dossierId), fileName };
+    return client.runAuthorized((headers) =>
+      files.exports
+        .downloadFile({ ...request, headers, signal: client.signal })
+        .catch(rethrowAsApiError),
+    );
+  }
+
+  return {
+    shareFile: async (mediaExport: MediaExport) => sharing.shareFile(await copyMedia(mediaExport)),
+    saveFile: async (mediaExport: MediaExport) => sharing.saveFile(await copyMedia(mediaExport)),
+    shareArchive: async (dossierId: string, name: string) =>
+      sharing.shareFile(
+        await createOutgoingFile(name, 'zip', (fileName) => downloadArchive(dossierId, fileName)),
+      ),
+  };
+}
+
+export type FileExportService = ReturnType<typeof createFileExportService>;
