@@ -87,6 +87,44 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "outbox_messages",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "channel", sa.Enum("email", "sms", "push", name="messagechannel"), nullable=False
+        ),
+        sa.Column(
+            "status",
+            sa.Enum("pending", "sent", "failed", "expired", name="messagestatus"),
+            nullable=False,
+        ),
+        sa.Column("encrypted_body", sa.Text(), nullable=True),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("queued_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("invitation_id", sa.Uuid(), nullable=True),
+        sa.Column("staff_invitation_id", sa.Uuid(), nullable=True),
+        sa.Column("dossier_id", sa.Uuid(), nullable=True),
+        sa.Column("device_token_id", sa.Uuid(), nullable=True),
+        sa.Column("appointment_id", sa.Uuid(), nullable=True),
+        sa.Column("appointment_starts_at", sa.DateTime(timezone=True), nullable=True),
+        sa.CheckConstraint(
+            "(status = 'pending') = (encrypted_body IS NOT NULL)",
+            name=op.f("ck_outbox_messages_body_only_while_pending"),
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_outbox_messages")),
+    )
+    op.create_index(
+        op.f("ix_outbox_messages_dossier_id"), "outbox_messages", ["dossier_id"], unique=False
+    )
+    op.create_index(
+        "ix_outbox_messages_due",
+        "outbox_messages",
+        ["next_attempt_at"],
+        unique=False,
+        postgresql_where=sa.text("status = 'pending'"),
+    )
+    op.create_table(
         "practices",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("name", sa.Text(), nullable=False),
@@ -523,95 +561,6 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_contact_verifications")),
         sa.UniqueConstraint("invitation_id", name=op.f("uq_contact_verifications_invitation_id")),
         sa.UniqueConstraint("user_id", name=op.f("uq_contact_verifications_user_id")),
-    )
-    op.create_table(
-        "outbox_messages",
-        sa.Column("id", sa.Uuid(), nullable=False),
-        sa.Column(
-            "channel", sa.Enum("email", "sms", "push", name="messagechannel"), nullable=False
-        ),
-        sa.Column(
-            "status",
-            sa.Enum("pending", "sent", "failed", "expired", name="messagestatus"),
-            nullable=False,
-        ),
-        sa.Column("encrypted_body", sa.Text(), nullable=True),
-        sa.Column("attempt_count", sa.Integer(), nullable=False),
-        sa.Column("queued_at", sa.DateTime(timezone=True), nullable=False),
-        sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=False),
-        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
-        sa.Column("invitation_id", sa.Uuid(), nullable=True),
-        sa.Column("staff_invitation_id", sa.Uuid(), nullable=True),
-        sa.Column("dossier_id", sa.Uuid(), nullable=True),
-        sa.Column("device_token_id", sa.Uuid(), nullable=True),
-        sa.Column("appointment_id", sa.Uuid(), nullable=True),
-        sa.Column("appointment_starts_at", sa.DateTime(timezone=True), nullable=True),
-        sa.CheckConstraint(
-            "(status = 'pending') = (encrypted_body IS NOT NULL)",
-            name=op.f("ck_outbox_messages_body_only_while_pending"),
-        ),
-        sa.ForeignKeyConstraint(
-            ["appointment_id"],
-            ["appointments.id"],
-            name=op.f("fk_outbox_messages_appointment_id"),
-            ondelete="CASCADE",
-        ),
-        sa.ForeignKeyConstraint(
-            ["device_token_id"],
-            ["device_tokens.id"],
-            name=op.f("fk_outbox_messages_device_token_id"),
-            ondelete="CASCADE",
-        ),
-        sa.ForeignKeyConstraint(
-            ["dossier_id"],
-            ["dossiers.id"],
-            name=op.f("fk_outbox_messages_dossier_id"),
-            ondelete="CASCADE",
-        ),
-        sa.ForeignKeyConstraint(
-            ["invitation_id"],
-            ["invitations.id"],
-            name=op.f("fk_outbox_messages_invitation_id"),
-            ondelete="CASCADE",
-        ),
-        sa.ForeignKeyConstraint(
-            ["staff_invitation_id"],
-            ["staff_invitations.id"],
-            name=op.f("fk_outbox_messages_staff_invitation_id"),
-            ondelete="CASCADE",
-        ),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_outbox_messages")),
-    )
-    op.create_index(
-        op.f("ix_outbox_messages_appointment_id"),
-        "outbox_messages",
-        ["appointment_id"],
-        unique=False,
-    )
-    op.create_index(
-        op.f("ix_outbox_messages_device_token_id"),
-        "outbox_messages",
-        ["device_token_id"],
-        unique=False,
-    )
-    op.create_index(
-        op.f("ix_outbox_messages_dossier_id"), "outbox_messages", ["dossier_id"], unique=False
-    )
-    op.create_index(
-        "ix_outbox_messages_due",
-        "outbox_messages",
-        ["next_attempt_at"],
-        unique=False,
-        postgresql_where=sa.text("status = 'pending'"),
-    )
-    op.create_index(
-        op.f("ix_outbox_messages_invitation_id"), "outbox_messages", ["invitation_id"], unique=False
-    )
-    op.create_index(
-        op.f("ix_outbox_messages_staff_invitation_id"),
-        "outbox_messages",
-        ["staff_invitation_id"],
-        unique=False,
     )
     op.create_table(
         "scan_images",
