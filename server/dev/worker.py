@@ -1,0 +1,19 @@
+"""The worker and the schedule of `npm run dev`, with PostgreSQL as the broker."""
+
+from celery.beat import EmbeddedService
+
+from dev.environment import DevelopmentEnvironment
+from kiem.logs import configure_logging
+from kiem.tasks.app import create_celery_app
+
+
+def run_worker() -> None:
+    configure_logging()
+    environment = DevelopmentEnvironment()
+    app = create_celery_app(environment.broker_url, environment.create_resources)
+    EmbeddedService(app, thread=True).start()
+    app.worker_main(["--quiet", "worker", "--pool=solo"])
+
+
+if __name__ == "__main__":
+    run_worker()

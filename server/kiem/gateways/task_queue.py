@@ -1,0 +1,41 @@
+import threading
+from concurrent.futures import ThreadPoolExecutor
+from typing import Protocol
+
+import structlog
+from celery import Celery
+from kombu.exceptions import OperationalError
+
+DELIVERY_TASK_NAME = "deliver_messages"
+BROKER_TIMEOUT_SECONDS = 2
+
+logger = structlog.get_logger()
+
+
+class TaskQueue(Protocol):
+    def trigger_delivery(self) -> None:
+        """Asks a worker to deliver the outbox. Does not block and does not raise."""
+
+
+class CeleryTaskQueue:
+    """Publishes on a background thread, so that a broker outage delays no request."""
+
+    def __init__(self, broker_url: str) -> None:
+        self._celery = Celery(broker=broker_url, set_as_current=False)
+        self._celery.conf.broker_transport_options = {"max_retries": 0}
+        self._celery.conf.broker_connection_timeout = BROKER_TIMEOUT_SECONDS
+        self._executor = ThreadPoolExecutor(max_workers=1, thread_name_prefix="task-queue")
+        self._is_publish_queued = threading.Event()
+
+    def trigger_delivery(self) -> None:
+        # One task delivers every due row, so triggers that wait for the thread are merged.
+        if not self._is_publish_queued.is_set():
+            self._is_publish_queued.set()
+            self._executor.submit(self._publish_delivery_task)
+
+    def _publish_delivery_task(self) -> None:
+        self._is_publish_queued.clear()
+        try:
+            self._celery.send_task(DELIVERY_TASK_NAME, retry=False, ignore_result=True)
+        except OperationalError:
+            logger.warning("delivery_trigger_failed")
