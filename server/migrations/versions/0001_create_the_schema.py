@@ -79,6 +79,7 @@ def upgrade() -> None:
         "audit_events",
         ["practice_id", "actor_id", "occurred_at"],
         unique=False,
+        postgresql_where=sa.text("actor_role IN ('midwife', 'assistant', 'admin')"),
     )
     op.create_index(
         op.f("ix_audit_events_practice_id_occurred_at"),
