@@ -1,0 +1,95 @@
+"""Writes the access log."""
+
+from dataclasses import dataclass
+from datetime import timedelta
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, Insert, exists, func, insert, select
+
+from kiem.context import Context
+from kiem.models.audit import ActorRole, AuditAction, AuditEvent, AuditObjectType, AuditOutcome
+from kiem.models.dossier import Dossier
+from kiem.models.practice import Staff
+
+CLIENT_READ_AUDIT_INTERVAL = timedelta(hours=1)
+
+
+@dataclass(frozen=True)
+class Actor:
+    """Who acts. A client is named by her account's e-mail address."""
+
+    id: UUID | None
+    name: str
+    role: ActorRole
+    practice_id: UUID | None = None
+
+    @classmethod
+    def from_staff(cls, staff: Staff) -> "Actor":
+        return cls(staff.user_id, staff.name, ActorRole(staff.role), staff.practice_id)
+
+    @classmethod
+    def from_client(cls, user_id: UUID, email: str) -> "Actor":
+        return cls(user_id, email, ActorRole.CLIENT)
+
+
+ANONYMOUS_ACTOR = Actor(id=None, name="", role=ActorRole.ANONYMOUS)
+
+
+@dataclass(frozen=True)
+class Activity:
+    """What is done. `detail` is a short technical note without medical content."""
+
+    action: AuditAction
+    object_type: AuditObjectType
+    dossier_id: UUID | None = None
+    object_id: UUID | None = None
+    detail: str | None = None
+
+
+async def record_activity(context: Context, actor: Actor | Staff, activity: Activity) -> None:
+    """Log `activity` in the request's transaction, so that both commit or neither does."""
+    await context.db.execute(_build_insert(context, actor, activity, AuditOutcome.SUCCESS))
+
+
+async def record_denial(context: Context, actor: Actor | Staff, activity: Activity) -> None:
+    """Log a refused `activity` at once, because the request's transaction will roll back."""
+    async with context.database.autocommit_engine.connect() as connection:
+        await connection.execute(_build_insert(context, actor, activity, AuditOutcome.DENIED))
+
+
+def is_client_read_logged(object_type: AuditObjectType) -> ColumnElement[bool]:
+    """Tell whether the client's read of the enclosing query's dossier was logged recently."""
+    return exists().where(
+        AuditEvent.dossier_id == Dossier.id,
+        AuditEvent.occurred_at > func.now() - CLIENT_READ_AUDIT_INTERVAL,
+        AuditEvent.actor_id == Dossier.client_user_id,
+        AuditEvent.actor_role == ActorRole.CLIENT,
+        AuditEvent.action == AuditAction.READ,
+        AuditEvent.outcome == AuditOutcome.SUCCESS,
+        AuditEvent.object_type == object_type,
+        AuditEvent.object_id.is_(None),
+    )
+
+
+def _build_insert(
+    context: Context, actor: Actor | Staff, activity: Activity, outcome: AuditOutcome
+) -> Insert:
+    if isinstance(actor, Staff):
+        actor = Actor.from_staff(actor)
+    # An event about a dossier goes to the log of the dossier's practice, whoever the actor is.
+    dossier_practice_id = select(Dossier.practice_id).where(Dossier.id == activity.dossier_id)
+    return insert(AuditEvent).values(
+        action=activity.action,
+        outcome=outcome,
+        actor_id=actor.id,
+        actor_name=actor.name,
+        actor_role=actor.role,
+        practice_id=(
+            dossier_practice_id.scalar_subquery() if activity.dossier_id else actor.practice_id
+        ),
+        dossier_id=activity.dossier_id,
+        object_type=activity.object_type,
+        object_id=activity.object_id,
+        detail=activity.detail,
+        network_address=context.network_address,
+    )

@@ -1,0 +1,37 @@
+"""Refuses oversized bodies. Starlette's own limit answers in plain text, not `ErrorResponse`."""
+
+from starlette.datastructures import Headers
+from starlette.types import ASGIApp, Message, Receive, Scope, Send
+
+from kiem.errors import ApiError, ErrorCode
+
+JSON_MAX_BYTES = 64 * 1024
+UPLOAD_MAX_BYTES = 20 * 1024 * 1024
+UPLOAD_PATH_SUFFIXES = ("/images", "/documents")
+
+
+class BodyLimitMiddleware:
+    def __init__(self, app: ASGIApp) -> None:
+        self.app = app
+
+    async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
+        received_bytes = 0
+
+        async def receive_within_limit() -> Message:
+            nonlocal received_bytes
+            check_body_size(scope, int(Headers(scope=scope).get("content-length", 0)))
+            message = await receive()
+            received_bytes += len(message.get("body", b""))
+            check_body_size(scope, received_bytes)
+            return message
+
+        await self.app(scope, receive_within_limit, send)
+
+
+def check_body_size(scope: Scope, byte_count: int) -> None:
+    if byte_count <= JSON_MAX_BYTES:
+        return
+    if not scope["path"].endswith(UPLOAD_PATH_SUFFIXES):
+        raise ApiError(ErrorCode.REQUEST_TOO_LARGE, f"body exceeds {JSON_MAX_BYTES} bytes")
+    if byte_count > UPLOAD_MAX_BYTES + JSON_MAX_BYTES:
+        raise ApiError(ErrorCode.FILE_TOO_LARGE, f"file exceeds {UPLOAD_MAX_BYTES} bytes")

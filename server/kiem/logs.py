@@ -1,0 +1,35 @@
+"""JSON log lines without personal data."""
+
+import logging
+import sys
+import traceback
+
+import structlog
+from structlog.typing import EventDict, WrappedLogger
+
+
+def replace_exception_with_location(_: WrappedLogger, __: str, event: EventDict) -> EventDict:
+    """Log an exception's type and stack only: its message can quote an address or a row."""
+    error = sys.exception() if event.pop("exc_info", None) else None
+    if error is not None:
+        event["error_type"] = type(error).__name__
+        event["stack"] = [
+            f"{frame.filename}:{frame.lineno}"
+            for frame in traceback.extract_tb(error.__traceback__)
+        ]
+    return event
+
+
+def configure_logging(level: int = logging.INFO) -> None:
+    structlog.configure(
+        processors=[
+            structlog.contextvars.merge_contextvars,
+            structlog.processors.add_log_level,
+            structlog.processors.TimeStamper(fmt="iso"),
+            replace_exception_with_location,
+            structlog.processors.JSONRenderer(),
+        ],
+        wrapper_class=structlog.make_filtering_bound_logger(level),
+        logger_factory=structlog.WriteLoggerFactory(),
+        cache_logger_on_first_use=True,
+    )

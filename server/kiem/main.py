@@ -1,0 +1,49 @@
+"""Builds the API. Production runs `uvicorn --factory kiem.main:create_production_app`."""
+
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+
+from fastapi import FastAPI
+from fastapi.staticfiles import StaticFiles
+
+from kiem.context import Resources
+from kiem.database import Database
+from kiem.gateways import Gateways
+from kiem.gateways.production import create_production_gateways
+from kiem.http.body_limit import BodyLimitMiddleware
+from kiem.http.error_handlers import add_error_handlers
+from kiem.http.request_log import RequestLogMiddleware
+from kiem.http.security_headers import SecurityHeadersMiddleware
+from kiem.logs import configure_logging
+from kiem.routes.api import create_api
+from kiem.services.live import LiveHub
+from kiem.settings import ProductionSettings, Settings
+
+
+def create_app(settings: Settings, gateways: Gateways) -> FastAPI:
+    resources = Resources(settings, gateways, Database(settings))
+    live_hub = LiveHub(resources)
+
+    @asynccontextmanager
+    async def manage_resources(_: FastAPI) -> AsyncIterator[None]:
+        async with live_hub.run():
+            yield
+        await resources.database.close()
+
+    app = create_api(lifespan=manage_resources)
+    app.state.resources = resources
+    app.state.live_hub = live_hub
+    add_error_handlers(app)
+    app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(RequestLogMiddleware)
+    app.add_middleware(SecurityHeadersMiddleware, media_origin=settings.s3_public_url)
+    app.mount("/static", StaticFiles(packages=[("kiem", "static")]))
+    if settings.console_directory is not None:
+        app.frontend("/console", directory=settings.console_directory, fallback="index.html")
+    return app
+
+
+def create_production_app() -> FastAPI:
+    configure_logging()
+    settings = ProductionSettings()
+    return create_app(settings, create_production_gateways(settings))

@@ -1,0 +1,21 @@
+from pydantic import BaseModel, ConfigDict
+from pydantic.alias_generators import to_camel
+
+from kiem.errors import ErrorCode, FieldErrorCode
+
+
+class ApiModel(BaseModel):
+    """A request or response body: snake_case in Python, camelCase in JSON."""
+
+    model_config = ConfigDict(
+        alias_generator=to_camel,
+        validate_by_name=True,
+        from_attributes=True,
+        json_schema_serialization_defaults_required=True,
+    )
+
+
+class ErrorResponse(ApiModel):
+    code: ErrorCode
+    detail: str
+    fields: dict[str, FieldErrorCode]

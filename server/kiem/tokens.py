@@ -1,0 +1,39 @@
+"""Access tokens. A token only names a session; `access.sessions` decides whether it is active."""
+
+from dataclasses import dataclass
+from datetime import timedelta
+from uuid import UUID
+
+import jwt
+
+from kiem.clock import get_now
+from kiem.crypto import derive_key
+from kiem.errors import ApiError, ErrorCode
+from kiem.settings import Settings
+
+ACCESS_TOKEN_LIFETIME = timedelta(minutes=15)
+ALGORITHM = "HS256"
+KEY_PURPOSE = "access-token"
+
+
+@dataclass(frozen=True)
+class AccessClaims:
+    user_id: UUID
+    session_id: UUID
+
+
+def encode_access_token(settings: Settings, claims: AccessClaims) -> str:
+    payload = {
+        "sub": str(claims.user_id),
+        "sid": str(claims.session_id),
+        "exp": get_now() + ACCESS_TOKEN_LIFETIME,
+    }
+    return jwt.encode(payload, derive_key(settings, KEY_PURPOSE), ALGORITHM)
+
+
+def decode_access_token(settings: Settings, token: str) -> AccessClaims:
+    try:
+        payload = jwt.decode(token, derive_key(settings, KEY_PURPOSE), [ALGORITHM])
+    except jwt.InvalidTokenError as error:
+        raise ApiError(ErrorCode.UNAUTHENTICATED, "access token is invalid or expired") from error
+    return AccessClaims(user_id=UUID(payload["sub"]), session_id=UUID(payload["sid"]))
