@@ -7,7 +7,8 @@ import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 
 export interface ListScreenProps<Item> extends ScreenHeaderProps, RefreshProps {
   items: readonly Item[];
-  getKey: (item: Item) => string;
+  /** Defaults to the index, which suits a list that only grows at its end. */
+  getKey?: (item: Item) => string;
   renderItem: (item: Item, index: number) => ReactNode;
   /** Shown between the title and the items. */
   header?: ReactNode;

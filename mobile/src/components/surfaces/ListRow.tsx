@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type PressableProps } from 'react-native';
 
+import { isolateLeftToRight } from '../../i18n/textTransforms';
 import type { Tone } from '../../theme/colors';
 import { CONTROL_HEIGHT, spacing } from '../../theme/metrics';
 import { useIsCompactLayout } from '../../theme/useIsCompactLayout';
@@ -18,6 +19,8 @@ export interface ListRowProps extends Pick<
   label?: string;
   /** Small text below the title. */
   description?: string;
+  /** For a title that is a phone number or an address, which does not mirror. */
+  isLeftToRight?: boolean;
   icon?: IconName;
   tone?: Tone;
   /** Replaces the chevron of a pressable row. */
@@ -30,6 +33,7 @@ export function ListRow({
   title,
   label,
   description,
+  isLeftToRight,
   icon,
   tone,
   trailing,
@@ -48,7 +52,7 @@ export function ListRow({
           </AppText>
         ) : null}
         <AppText variant="label" color={tone === 'danger' ? 'danger' : 'text'}>
-          {title}
+          {isLeftToRight ? isolateLeftToRight(title) : title}
         </AppText>
         {description ? (
           <AppText variant="caption" color="textSecondary">

@@ -1,0 +1,83 @@
+import type { Schema } from '@kiem/common/api';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { Card } from '../../../components/surfaces/Card';
+import { Icon } from '../../../components/surfaces/Icon';
+import { Illustration } from '../../../components/surfaces/Illustration';
+import { AppText } from '../../../components/text/AppText';
+import { Overline } from '../../../components/text/Overline';
+import { ILLUSTRATIONS } from '../../../theme/illustrations';
+import { spacing } from '../../../theme/metrics';
+import { useIsCompactLayout } from '../../../theme/useIsCompactLayout';
+import { TrimesterProgress } from './TrimesterProgress';
+import { usePregnancySummary } from './usePregnancySummary';
+
+interface WeekCardProps {
+  dossier: Schema<'ClientDossier'>;
+  onPress?: () => void;
+}
+
+const NARROW_WIDTH = 360;
+
+export function WeekCard({ dossier, onPress }: WeekCardProps) {
+  const { t } = useTranslation();
+  const isCompact = useIsCompactLayout();
+  const isNarrow = useWindowDimensions().width < NARROW_WIDTH;
+  const { trimester, elapsedDayCount, trimesterText, weekText, ageText, dueText, countdownText } =
+    usePregnancySummary(dossier);
+  const accessibilityLabel = [t('care.dossier.open'), weekText, ageText, dueText, countdownText]
+    .filter(Boolean)
+    .join(', ');
+
+  return (
+    <Card {...(onPress ? { onPress, accessibilityLabel } : {})}>
+      <View style={styles.top}>
+        <View style={styles.texts}>
+          <Overline color="success">{trimesterText}</Overline>
+          <AppText variant={isNarrow ? 'title' : 'display'} numberOfLines={1} adjustsFontSizeToFit>
+            {weekText}
+          </AppText>
+          {ageText !== null && (
+            <AppText variant="caption" color="textSecondary">
+              {ageText}
+            </AppText>
+          )}
+        </View>
+        {!isCompact && (
+          <Illustration
+            source={ILLUSTRATIONS[`trimester${trimester}`]}
+            width={isNarrow ? 84 : 104}
+            style={styles.illustration}
+          />
+        )}
+      </View>
+      <TrimesterProgress elapsedDayCount={elapsedDayCount} />
+      <View style={styles.bottom}>
+        <View style={styles.dates}>
+          <AppText variant="captionStrong">{dueText}</AppText>
+          {countdownText !== null && (
+            <AppText variant="caption" color="textSecondary">
+              {countdownText}
+            </AppText>
+          )}
+        </View>
+        {onPress && <Icon name="chevron-forward" color="textSecondary" size={18} />}
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  top: { flexDirection: 'row' },
+  texts: { flex: 1, gap: 2, paddingBottom: spacing.md },
+  illustration: { alignSelf: 'flex-end', marginTop: -spacing.md, marginEnd: -spacing.xs },
+  bottom: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, marginTop: spacing.sm },
+  dates: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
+  },
+});

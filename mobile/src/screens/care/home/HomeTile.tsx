@@ -1,0 +1,45 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Badge } from '../../../components/surfaces/Badge';
+import { Card } from '../../../components/surfaces/Card';
+import type { IconName } from '../../../components/surfaces/Icon';
+import { IconSquare } from '../../../components/surfaces/IconSquare';
+import { AppText } from '../../../components/text/AppText';
+import type { Tone } from '../../../theme/colors';
+import { spacing } from '../../../theme/metrics';
+
+interface HomeTileProps {
+  title: string;
+  summary: string;
+  icon: IconName;
+  tone: Tone;
+  newCount?: number;
+  onPress: () => void;
+}
+
+export function HomeTile({ title, summary, icon, tone, newCount = 0, onPress }: HomeTileProps) {
+  const { t } = useTranslation();
+  const newText = newCount > 0 ? t('care.home.newCount', { count: newCount }) : null;
+  return (
+    <Card
+      accessibilityLabel={[title, summary, newText].filter(Boolean).join(', ')}
+      onPress={onPress}
+      style={styles.tile}
+    >
+      <View style={styles.top}>
+        <IconSquare icon={icon} tone={tone} size={38} />
+        {newText !== null && <Badge label={newText} tone="accent" />}
+      </View>
+      <AppText variant="cardTitle">{title}</AppText>
+      <AppText variant="caption" color="textSecondary">
+        {summary}
+      </AppText>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { flexGrow: 1, paddingHorizontal: 14, paddingVertical: spacing.md },
+  top: { flexDirection: 'row', justifyContent: 'space-between', gap: spacing.xs, marginBottom: 6 },
+});

@@ -1,0 +1,27 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../../components/text/AppText';
+import { spacing } from '../../../theme/metrics';
+
+interface ItemTitleProps {
+  title: string;
+  /** Badges, which wrap under the title when they do not fit beside it. */
+  children?: ReactNode;
+}
+
+export function ItemTitle({ title, children }: ItemTitleProps) {
+  return (
+    <View style={styles.row}>
+      <AppText variant="cardTitle" style={styles.title}>
+        {title}
+      </AppText>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.xs },
+  title: { flexGrow: 1, flexShrink: 1 },
+});
