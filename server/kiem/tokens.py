@@ -22,18 +22,22 @@ class AccessClaims:
     session_id: UUID
 
 
+def load_signing_key(settings: Settings, purpose: str) -> jwt.Key:
+    return jwt.Key.load(derive_key(settings, purpose), ALGORITHM)
+
+
 def encode_access_token(settings: Settings, claims: AccessClaims) -> str:
     payload = {
         "sub": str(claims.user_id),
         "sid": str(claims.session_id),
         "exp": get_now() + ACCESS_TOKEN_LIFETIME,
     }
-    return jwt.encode(payload, derive_key(settings, KEY_PURPOSE), ALGORITHM)
+    return jwt.encode(payload, load_signing_key(settings, KEY_PURPOSE), ALGORITHM)
 
 
 def decode_access_token(settings: Settings, token: str) -> AccessClaims:
     try:
-        payload = jwt.decode(token, derive_key(settings, KEY_PURPOSE), [ALGORITHM])
+        payload = jwt.decode(token, load_signing_key(settings, KEY_PURPOSE), [ALGORITHM])
     except jwt.InvalidTokenError as error:
         raise ApiError(ErrorCode.UNAUTHENTICATED, "access token is invalid or expired") from error
     return AccessClaims(user_id=UUID(payload["sub"]), session_id=UUID(payload["sid"]))

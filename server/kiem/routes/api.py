@@ -8,17 +8,22 @@ from fastapi import FastAPI
 from starlette.types import Lifespan
 
 from kiem.routes.client import dossiers as client_dossiers
+from kiem.routes.client import media as client_media
 from kiem.routes.public import app_links, health, live, pages
-from kiem.routes.staff import access_log, appointments, dossiers, practice
+from kiem.routes.staff import access_log, appointments, documents, dossiers, media, practice, scans
 from kiem.schemas.base import ErrorResponse
 
 # Requests are matched in this order, so the app's sync routes come first.
 ROUTERS = [
     client_dossiers.router,
+    client_media.router,
     health.router,
     practice.router,
     dossiers.router,
     appointments.router,
+    scans.router,
+    documents.router,
+    media.router,
     access_log.router,
     live.router,
     app_links.router,

@@ -160,6 +160,6 @@ class EndOfCareRequest(ApiModel):
 
 class SharingUpdate(ApiModel):
     shared: bool
-    appointment_ids: ItemIds = []
-    scan_study_ids: ItemIds = []
-    document_ids: ItemIds = []
+    appointment_ids: ItemIds = Field(default_factory=list)
+    scan_study_ids: ItemIds = Field(default_factory=list)
+    document_ids: ItemIds = Field(default_factory=list)

@@ -1,0 +1,64 @@
+from uuid import uuid4
+
+import pytest
+
+
+@pytest.fixture
+async def staff_api(api, scenario):
+    """The API as the scenario's midwife. A request with its own headers overrides this."""
+    api.headers.update(scenario.staff_headers)
+    return api
+
+
+@pytest.fixture
+def dossier_body():
+    return {
+        "id": str(uuid4()),
+        "givenName": "Elif",
+        "familyName": "Yılmaz",
+        "email": "elif@example.org",
+        "language": "tr",
+        "startDate": "2026-10-25",
+    }
+
+
+@pytest.fixture
+def appointment_body():
+    return {
+        "id": str(uuid4()),
+        "startsAt": "2099-01-14T10:30:00+01:00",
+        "durationMin": 20,
+        "type": "checkup",
+        "shared": True,
+    }
+
+
+@pytest.fixture
+def edit_dossier(staff_api, scenario):
+    """Save the dossier's form with some fields changed."""
+
+    async def edit(url=scenario.dossier_url, **changes):
+        current = (await staff_api.get(url)).json()
+        return await staff_api.put(url, json=current | changes)
+
+    return edit
+
+
+@pytest.fixture
+def sync_appointments(api, scenario):
+    async def sync(since=None):
+        return await api.get(
+            f"/dossiers/{scenario.dossier.id}/appointments",
+            params={"since": since} if since else {},
+            headers=scenario.client_headers,
+        )
+
+    return sync
+
+
+@pytest.fixture
+def get_client_dossiers(api, scenario):
+    async def get():
+        return (await api.get("/dossiers", headers=scenario.client_headers)).json()
+
+    return get
