@@ -79,10 +79,11 @@ async def _find_file(context: Context, actor: Actor | Staff, key: str) -> Stored
     )
     if row := result.first():
         return StoredFile(key, *row)
-    if document := await context.db.scalar(select(Document).where(Document.storage_key == key)):
-        return StoredFile(key, document)
-    activity = Activity(AuditAction.READ, AuditObjectType.DOSSIER, detail="unknown_file")
-    await _refuse_file(context, actor, activity)
+    document = await context.db.scalar(select(Document).where(Document.storage_key == key))
+    if document is None:
+        activity = Activity(AuditAction.READ, AuditObjectType.DOSSIER, detail="unknown_file")
+        await _refuse_file(context, actor, activity)
+    return StoredFile(key, document)
 
 
 async def _refuse_file(context: Context, actor: Actor | Staff, activity: Activity) -> NoReturn:

@@ -1,0 +1,1 @@
+"""ZIP exports of a dossier."""

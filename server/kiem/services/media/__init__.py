@@ -1,0 +1,1 @@
+"""Scan studies, documents and the files behind them."""
