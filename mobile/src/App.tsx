@@ -1,7 +1,6 @@
 import { useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import type { Language } from '@kiem/common/languages';
 
@@ -21,6 +20,7 @@ async function loadLanguage(language: Language): Promise<void> {
   await activateLanguage(language);
 }
 
+/** The whole app. Its entry supplies the gateways and the safe area insets. */
 export function App({ gateways }: { gateways: Gateways }) {
   const [services] = useState(() => createServices(gateways, loadLanguage));
   const [isRestored, setIsRestored] = useState(false);
@@ -41,15 +41,13 @@ export function App({ gateways }: { gateways: Gateways }) {
 
   return (
     <GestureHandlerRootView style={styles.root}>
-      <SafeAreaProvider>
-        <ServicesContext value={services}>
-          <DeviceContext value={services}>
-            <LockGate>
-              <RootNavigator />
-            </LockGate>
-          </DeviceContext>
-        </ServicesContext>
-      </SafeAreaProvider>
+      <ServicesContext value={services}>
+        <DeviceContext value={services}>
+          <LockGate>
+            <RootNavigator />
+          </LockGate>
+        </DeviceContext>
+      </ServicesContext>
     </GestureHandlerRootView>
   );
 }

@@ -2,11 +2,13 @@ import { useEffect, type ReactNode } from 'react';
 import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { BehindLockContext } from './hooks/account/useIsBehindLock';
 import { useServices } from './hooks/useServices';
-import { LockScreen } from './screens/auth/LockScreen';
+import { LockScreen } from './screens/lock/LockScreen';
 
-/** Covers `children` with the lock screen. They stay mounted, so unlocking returns to them. */
+/**
+ * Covers `children` with the lock screen. They stay mounted, so unlocking returns to them.
+ * A native modal would draw above the lock, which is why the app's sheets are ordinary views.
+ */
 export function LockGate({ children }: { children: ReactNode }) {
   const isLocked = useStore(useServices().sessionStore, (state) => state.isLocked);
 
@@ -28,7 +30,7 @@ export function LockGate({ children }: { children: ReactNode }) {
         collapsable={false}
         style={[styles.content, isLocked && styles.hidden]}
       >
-        <BehindLockContext value={isLocked}>{children}</BehindLockContext>
+        {children}
       </View>
       {isLocked && (
         <View style={StyleSheet.absoluteFill}>

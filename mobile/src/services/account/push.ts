@@ -26,16 +26,20 @@ export function createPushService(
     registeredClient = client;
   });
 
+  function dismissExplanation(): void {
+    runInBackground(preferences.updatePreferences({ isPushExplanationDismissed: true }));
+  }
+
   const actions = {
+    dismissExplanation,
     enablePush: async () => {
       store.setState({ pushPermission: await push.requestPermission() });
+      // After one refusal Android can still ask, but the app does not suggest it again.
+      dismissExplanation();
       runInBackground(syncRegistration());
       if (!store.getState().user?.pushEnabled) await account.updateUser({ pushEnabled: true });
     },
     disablePush: () => account.updateUser({ pushEnabled: false }),
-    dismissExplanation: () => {
-      runInBackground(preferences.updatePreferences({ isPushExplanationDismissed: true }));
-    },
   };
 
   return { actions, syncRegistration };

@@ -1,0 +1,59 @@
+import '@expo/metro-runtime';
+
+import axios from 'axios';
+import { registerRootComponent } from 'expo';
+import type { ReactNode } from 'react';
+
+import { openWebSocket } from '../../src/gateways/native/webSocket';
+import { LOCK_TIMEOUT_MS } from '../../src/services/account/lock';
+import { createFakePhone } from '../fakes/createFakePhone';
+import { FakePhoneApp } from '../fakes/FakePhoneApp';
+import { browserSharing } from './browserSharing';
+import { CanvasPdfView } from './CanvasPdfView';
+import { simulateFontScale } from './fontScale';
+
+// The query string sets up the phone: ?language=ar&fontScale=2&push=denied&biometrics=none
+const query = new URLSearchParams(location.search);
+const pushPermission = query.get('push');
+
+const phone = createFakePhone(
+  {
+    apiUrl: process.env.EXPO_PUBLIC_API_URL ?? 'http://localhost:8000',
+    httpAdapter: axios.getAdapter('xhr'),
+    openSocket: openWebSocket,
+  },
+  {
+    storage: sessionStorage,
+    createUri: (_path, bytes) => URL.createObjectURL(new Blob([bytes])),
+    languageCodes: [query.get('language') ?? navigator.language.slice(0, 2)],
+    fontScale: Number(query.get('fontScale') ?? 1),
+    biometricKind: query.get('biometrics') === 'none' ? null : 'face',
+    pushPermission:
+      pushPermission === 'granted' || pushPermission === 'denied' ? pushPermission : 'undetermined',
+    initialUrl: location.href,
+  },
+);
+phone.gateways.PdfView = CanvasPdfView;
+phone.gateways.sharing = browserSharing;
+simulateFontScale(phone.settings.fontScale);
+
+addEventListener('offline', () => phone.setOffline(true));
+addEventListener('online', () => phone.setOffline(false));
+
+// For the browser's console and for screenshot scripts.
+Object.assign(window, {
+  phone: { ...phone, lock: () => phone.spendTimeInBackground(LOCK_TIMEOUT_MS) },
+});
+
+function DirectionFrame({ children }: { children: ReactNode }) {
+  return (
+    <div
+      dir={phone.settings.isRightToLeft ? 'rtl' : 'ltr'}
+      style={{ display: 'flex', flex: 1, flexDirection: 'column', minWidth: 0, overflow: 'clip' }}
+    >
+      {children}
+    </div>
+  );
+}
+
+registerRootComponent(() => <FakePhoneApp phone={phone} Frame={DirectionFrame} />);
