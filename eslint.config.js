@@ -1,0 +1,79 @@
+import js from '@eslint/js';
+import reactHooks from 'eslint-plugin-react-hooks';
+import { defineConfig, globalIgnores } from 'eslint/config';
+import globals from 'globals';
+import typescript from 'typescript-eslint';
+
+const TEST_FILES = ['**/*.test.{ts,tsx}', 'mobile/dev/testing/**', 'mobile/acceptance/**'];
+
+const DEV_IMPORTS = { regex: '/dev/', message: 'The release must work without dev/.' };
+const NATIVE_IMPORTS = { regex: '/gateways/native/', message: 'Only index.tsx chooses gateways.' };
+const VIEW_IMPORTS = {
+  regex: '/(screens|components|navigation|hooks)/',
+  message: 'Services, stores, gateways and the API client do not depend on the interface.',
+};
+const SERVICE_IMPORTS = {
+  regex: '/(services|store|gateways|api)/(?!ApiError$)',
+  allowTypeImports: true,
+  message: 'Screens and components reach services through hooks.',
+};
+const DOSSIER_IMPORTS = {
+  regex: '/(care|account|useServices)(/|$)',
+  message: 'Extras never reads dossier data.',
+};
+
+function restrictImports(files, ...patterns) {
+  return {
+    files,
+    ignores: TEST_FILES,
+    rules: {
+      '@typescript-eslint/no-restricted-imports': [
+        'error',
+        { patterns: [DEV_IMPORTS, NATIVE_IMPORTS, ...patterns] },
+      ],
+    },
+  };
+}
+
+export default defineConfig(
+  globalIgnores([
+    'server/.venv/',
+    '**/dist/',
+    '**/.expo/',
+    '.dev-data/',
+    'common/src/generated/',
+    'test-results/',
+    'playwright-report/',
+  ]),
+  js.configs.recommended,
+  typescript.configs.strict,
+  { files: ['**/*.{js,cjs}'], languageOptions: { globals: globals.node } },
+  { files: ['server/**/*.js'], languageOptions: { globals: globals.browser } },
+  {
+    files: ['{common,console,mobile}/src/**/*.{ts,tsx}'],
+    ignores: TEST_FILES,
+    languageOptions: { parserOptions: { projectService: true } },
+    rules: {
+      '@typescript-eslint/await-thenable': 'error',
+      '@typescript-eslint/no-deprecated': 'error',
+      '@typescript-eslint/no-floating-promises': 'error',
+      '@typescript-eslint/no-unsafe-argument': 'error',
+      '@typescript-eslint/no-unsafe-assignment': 'error',
+      '@typescript-eslint/no-unsafe-return': 'error',
+    },
+  },
+  {
+    files: ['{console,mobile}/**/*.{ts,tsx}'],
+    extends: [reactHooks.configs.flat.recommended],
+  },
+  {
+    // Metro evaluates a module at its first `require`, and the tools' configs are CommonJS.
+    files: ['mobile/**'],
+    rules: { '@typescript-eslint/no-require-imports': 'off' },
+  },
+  { files: ['mobile/**/*.js'], languageOptions: { globals: globals.jest } },
+  restrictImports(['{console,mobile}/src/**']),
+  restrictImports(['mobile/src/{api,gateways,services,store}/**'], VIEW_IMPORTS),
+  restrictImports(['mobile/src/{components,screens}/**'], SERVICE_IMPORTS),
+  restrictImports(['mobile/src/{content,screens/extras}/**'], SERVICE_IMPORTS, DOSSIER_IMPORTS),
+);
