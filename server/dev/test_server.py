@@ -1,6 +1,7 @@
 """The real API on a temporary database, for the tests of the app and the console.
 
 Usage: python -m dev.test_server --port N [--second-factor] [--sample-data]
+    [--console-directory DIRECTORY]
 """
 
 import asyncio
@@ -41,7 +42,10 @@ class UnlimitedRateLimiter:
 
 
 def run_test_server(
-    port: int = 8000, second_factor: bool = False, sample_data: bool = False
+    port: int = 8000,
+    second_factor: bool = False,
+    sample_data: bool = False,
+    console_directory: Path = CONSOLE_DIRECTORY,
 ) -> None:
     configure_logging(logging.WARNING)
     # Uvicorn raises the signal again after its shutdown; the default action would skip the drop.
@@ -49,7 +53,7 @@ def run_test_server(
     with create_temporary_database() as database_url, TemporaryDirectory() as directory:
         settings = create_settings(database_url, f"http://{HOST}:{port}")
         settings.second_factor_enabled = second_factor
-        settings.console_directory = CONSOLE_DIRECTORY if CONSOLE_DIRECTORY.is_dir() else None
+        settings.console_directory = console_directory if console_directory.is_dir() else None
         inbox = MemoryInbox()
         storage = DirectoryStorage(Path(directory), settings.public_url)
         task_queue = InProcessTaskQueue()
