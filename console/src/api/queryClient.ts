@@ -1,0 +1,34 @@
+import { QueryClient, queryOptions } from '@tanstack/react-query';
+import { api } from './client';
+import { getErrorCode } from './errors';
+
+export const queryClient = new QueryClient({
+  defaultOptions: {
+    queries: {
+      staleTime: 10_000,
+      networkMode: 'always',
+      refetchOnReconnect: true,
+      retry: (failureCount, error) => failureCount < 1 && getErrorCode(error) === 'network_error',
+    },
+    // Offline, a write fails visibly instead of running at an unknown later time.
+    mutations: { networkMode: 'always' },
+  },
+});
+
+/** Returns the query options for `GET path`, keyed by `path` and `params`. */
+export function createApiQuery<Data>(path: string, params?: object) {
+  return queryOptions({
+    queryKey: [path, params],
+    queryFn: async ({ signal }) => (await api.get<Data>(path, { params, signal })).data,
+  });
+}
+
+/** Refetches the queries on screen and marks the others stale. Every write ends with this. */
+export function refreshQueries(): Promise<void> {
+  return queryClient.invalidateQueries();
+}
+
+/** Fetches `query` from the server, whatever the cache holds. */
+export function fetchLatest<Data>(query: ReturnType<typeof createApiQuery<Data>>): Promise<Data> {
+  return queryClient.fetchQuery({ ...query, staleTime: 0 });
+}

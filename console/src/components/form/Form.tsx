@@ -1,0 +1,30 @@
+import type { ReactNode } from 'react';
+import type { FieldValues } from 'react-hook-form';
+import { Button, type ButtonProps } from '@/components/ui/Button';
+import { FormError } from './FormError';
+import type { ApiForm } from './useApiForm';
+
+interface FormProps<Input extends FieldValues, Output> {
+  form: ApiForm<Input, Output>;
+  submitLabel: string;
+  submitProps?: ButtonProps;
+  children: ReactNode;
+}
+
+/** A form on a page. Render `UnsavedChangesGuard` beside it when its input is worth keeping. */
+export function Form<Input extends FieldValues, Output>({
+  form,
+  submitLabel,
+  submitProps,
+  children,
+}: FormProps<Input, Output>) {
+  return (
+    <form noValidate onSubmit={form.submit} className="space-y-4">
+      {children}
+      <FormError form={form} />
+      <Button type="submit" variant="primary" isBusy={form.formState.isSubmitting} {...submitProps}>
+        {submitLabel}
+      </Button>
+    </form>
+  );
+}

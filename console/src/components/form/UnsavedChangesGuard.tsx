@@ -1,0 +1,20 @@
+import { useBeforeUnload, useBlocker } from 'react-router';
+import { useUnsavedChangesRegistration } from '@/session/unsavedChanges';
+import { DiscardDialog } from './DiscardDialog';
+
+function requestUnloadConfirmation(event: BeforeUnloadEvent): void {
+  event.preventDefault();
+}
+
+/**
+ * While mounted, asks before leaving the page, and an ending session locks the page instead of
+ * discarding it. With `isSaving`, the navigation that follows a successful save is let through.
+ */
+export function UnsavedChangesGuard({ isSaving = false }: { isSaving?: boolean }) {
+  const blocker = useBlocker(!isSaving);
+  useBeforeUnload(requestUnloadConfirmation);
+  useUnsavedChangesRegistration();
+
+  if (blocker.state !== 'blocked') return null;
+  return <DiscardDialog onDiscard={blocker.proceed} onClose={blocker.reset} />;
+}

@@ -1,0 +1,38 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import welcomeImage from '@/assets/welcome.webp';
+import { Brand } from './Brand';
+import { LanguageButton } from './LanguageButton';
+
+interface AuthLayoutProps {
+  title: string;
+  description?: string;
+  children: ReactNode;
+}
+
+/** The page frame for everything before sign-in. */
+export function AuthLayout({ title, description, children }: AuthLayoutProps) {
+  const { t } = useTranslation('auth');
+  return (
+    <main className="grid min-h-dvh lg:grid-cols-2">
+      <title>{`${title} · Kiem`}</title>
+      <div className="flex flex-col bg-surface p-6 lg:border-r">
+        <div className="flex items-center justify-between">
+          <Brand />
+          <LanguageButton />
+        </div>
+        <div className="m-auto w-full max-w-sm space-y-5 pt-10 pb-20">
+          <div>
+            <h1 className="text-title">{title}</h1>
+            {description && <p className="mt-1 text-muted">{description}</p>}
+          </div>
+          {children}
+        </div>
+      </div>
+      <div className="hidden flex-col items-center justify-center gap-4 p-10 lg:flex">
+        <img src={welcomeImage} alt="" className="h-96 max-w-full object-contain" />
+        <p className="max-w-sm text-center text-title text-balance">{t('tagline')}</p>
+      </div>
+    </main>
+  );
+}

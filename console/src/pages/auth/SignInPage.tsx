@@ -1,0 +1,41 @@
+import { useTranslation } from 'react-i18next';
+import { Link } from 'react-router';
+import { AuthLayout } from '@/components/layout/AuthLayout';
+import { Alert } from '@/components/ui/Alert';
+import { SecondFactorPage } from '@/pages/secondFactor/SecondFactorPage';
+import { useSecondFactor } from '@/pages/secondFactor/useSecondFactor';
+import { signOut, startSession } from '@/session/sessionLifecycle';
+import type { Session } from '@/session/sessionStore';
+import { SignInForm } from './SignInForm';
+
+export function SignInPage({ session }: { session: Exclude<Session, { status: 'active' }> }) {
+  const { t } = useTranslation('auth');
+  const isLocked = session.status === 'locked';
+  const secondFactor = useSecondFactor(startSession);
+
+  if (secondFactor.step) return <SecondFactorPage step={secondFactor.step} flow={secondFactor} />;
+  return (
+    <AuthLayout title={t('signIn.title')} description={t('signIn.intro')}>
+      {session.reason && (
+        <Alert tone="primary">
+          {t(`signIn.reasons.${session.reason}`)} {isLocked && t('signIn.inputKept')}
+        </Alert>
+      )}
+      <SignInForm
+        fixedEmail={isLocked ? session.user.email : undefined}
+        onResponse={secondFactor.handleResponse}
+      />
+      <p className="text-center">
+        {isLocked ? (
+          <button type="button" className="link" onClick={() => void signOut()}>
+            {t('signIn.otherAccount')}
+          </button>
+        ) : (
+          <Link to="/forgot-password" className="link">
+            {t('signIn.forgot')}
+          </Link>
+        )}
+      </p>
+    </AuthLayout>
+  );
+}

@@ -1,0 +1,94 @@
+import { getPracticeDate } from '@kiem/common/dates';
+import { Archive, Plus, Undo2 } from 'lucide-react';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { endCare, undoEndOfCare } from '@/api/dossiers';
+import { useAction } from '@/api/useAction';
+import { Card } from '@/components/layout/Card';
+import { Button } from '@/components/ui/Button';
+import { Checkbox } from '@/components/ui/Checkbox';
+import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
+import { showToast, showUndoToast } from '@/components/ui/toastManager';
+import { formatClientName } from '@/formatting/care';
+import { formatDate } from '@/formatting/dates';
+import type { DossierContext } from './dossierContext';
+import { NewDossierDialog } from './form/NewDossierDialog';
+
+interface EndCareDialogProps extends DossierContext {
+  onUndo: () => void;
+  onClose: () => void;
+}
+
+function EndCareDialog({ dossier, dossierKey, onUndo, onClose }: EndCareDialogProps) {
+  const { t } = useTranslation('dossier');
+  const [cancelAppointments, setCancelAppointments] = useState(true);
+
+  async function confirmEndOfCare(): Promise<void> {
+    await endCare(dossierKey, cancelAppointments);
+    showUndoToast(t('care.endedToast'), onUndo);
+  }
+
+  return (
+    <ConfirmDialog
+      variant="primary"
+      title={t('care.endTitle', { name: formatClientName(dossier) })}
+      description={t('care.endText')}
+      confirmLabel={t('care.end')}
+      onConfirm={confirmEndOfCare}
+      onClose={onClose}
+    >
+      <label className="flex w-fit cursor-pointer items-center gap-2.5 py-1 font-medium">
+        <Checkbox checked={cancelAppointments} onCheckedChange={setCancelAppointments} />
+        {t('care.cancelAppointments')}
+      </label>
+    </ConfirmDialog>
+  );
+}
+
+export function CareCard(context: DossierContext) {
+  const { t } = useTranslation('dossier');
+  const { dossier, dossierKey } = context;
+  const [openDialog, setOpenDialog] = useState<'end_care' | 'new_pregnancy'>();
+  const closeDialog = () => setOpenDialog(undefined);
+  const resumption = useAction(
+    () => undoEndOfCare(dossierKey),
+    () => showToast(t('care.resumedToast')),
+  );
+
+  return (
+    <Card title={t('care.title')}>
+      <p className="text-muted">
+        {dossier.archivedAt
+          ? t('care.endedOn', { date: formatDate(getPracticeDate(dossier.archivedAt), 'long') })
+          : t('care.inCare')}
+      </p>
+      <div className="mt-3 flex flex-wrap gap-2">
+        {dossier.archivedAt ? (
+          <>
+            <Button
+              size="small"
+              icon={Undo2}
+              isBusy={resumption.isPending}
+              onClick={() => resumption.mutate()}
+            >
+              {t('care.resume')}
+            </Button>
+            <Button size="small" icon={Plus} onClick={() => setOpenDialog('new_pregnancy')}>
+              {t('care.newPregnancy')}
+            </Button>
+          </>
+        ) : (
+          <Button size="small" icon={Archive} onClick={() => setOpenDialog('end_care')}>
+            {t('care.end')}
+          </Button>
+        )}
+      </div>
+      {openDialog === 'end_care' && (
+        <EndCareDialog {...context} onUndo={() => resumption.mutate()} onClose={closeDialog} />
+      )}
+      {openDialog === 'new_pregnancy' && (
+        <NewDossierDialog previousDossier={dossier} onClose={closeDialog} />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,81 @@
+import { useTranslation } from 'react-i18next';
+import * as z from 'zod/mini';
+import {
+  acceptStaffInviteAsCurrentUser,
+  acceptStaffInviteAsNewUser,
+  type LoginResponse,
+} from '@/api/account';
+import { PasswordField, TextField } from '@/components/form/fields';
+import { newPassword, requiredText } from '@/components/form/fieldSchemas';
+import { Form } from '@/components/form/Form';
+import { useApiForm } from '@/components/form/useApiForm';
+
+const SUBMIT_PROPS = { size: 'large', className: 'w-full' } as const;
+
+const currentUserSchema = z.object({ name: requiredText });
+const newUserSchema = z.extend(currentUserSchema, { email: z.string(), password: newPassword });
+
+interface JoinFormProps {
+  token: string;
+  onAccepted: (response: LoginResponse) => Promise<void>;
+}
+
+export function NewUserForm({ token, email, onAccepted }: JoinFormProps & { email: string }) {
+  const { t } = useTranslation(['account', 'auth']);
+  const form = useApiForm({
+    schema: newUserSchema,
+    defaultValues: { name: '', email, password: '' },
+    onSubmit: async ({ name, password }) =>
+      onAccepted(await acceptStaffInviteAsNewUser(token, name, password)),
+  });
+  return (
+    <Form form={form} submitLabel={t('join.createAccount')} submitProps={SUBMIT_PROPS}>
+      <TextField
+        control={form.control}
+        name="name"
+        autoComplete="name"
+        label={t('join.name')}
+        hint={t('join.nameHint')}
+      />
+      <TextField
+        control={form.control}
+        name="email"
+        type="email"
+        autoComplete="username"
+        label={t('auth:email')}
+        readOnly
+      />
+      <PasswordField
+        control={form.control}
+        name="password"
+        autoComplete="new-password"
+        label={t('auth:password')}
+        hint={t('password.hint')}
+      />
+    </Form>
+  );
+}
+
+export function CurrentUserForm({
+  token,
+  defaultName,
+  onAccepted,
+}: JoinFormProps & { defaultName: string }) {
+  const { t } = useTranslation('account');
+  const form = useApiForm({
+    schema: currentUserSchema,
+    defaultValues: { name: defaultName },
+    onSubmit: async ({ name }) => onAccepted(await acceptStaffInviteAsCurrentUser(token, name)),
+  });
+  return (
+    <Form form={form} submitLabel={t('join.accept')} submitProps={SUBMIT_PROPS}>
+      <TextField
+        control={form.control}
+        name="name"
+        autoComplete="name"
+        label={t('join.name')}
+        hint={t('join.nameHint')}
+      />
+    </Form>
+  );
+}

@@ -1,0 +1,97 @@
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import * as z from 'zod/mini';
+import { queryClient } from '@/api/queryClient';
+import { createScanStudy, getScanStudiesQuery, updateScanStudy, type ScanStudy } from '@/api/scans';
+import { ScanKindField } from '@/components/care/ScanKindField';
+import { TextAreaField, TextField } from '@/components/form/fields';
+import { optionalText, requiredDate, requiredText } from '@/components/form/fieldSchemas';
+import { FormDialog } from '@/components/form/FormDialog';
+import { useApiForm } from '@/components/form/useApiForm';
+import { formatClientName, formatGestationalAge } from '@/formatting/care';
+import { isCalendarDate, MAX_DATE } from '@/formatting/dates';
+import { useToday } from '@/hooks/useToday';
+import { useDossier } from '@/pages/dossier/dossierContext';
+import { suggestScanKind } from './suggestScanKind';
+
+const studySchema = z.object({
+  version: z.number(),
+  date: requiredDate,
+  kind: requiredText,
+  note: optionalText,
+});
+
+function toFormValues({ version, date, kind, note }: ScanStudy) {
+  return { version, date, kind, note: note ?? '' };
+}
+
+interface ScanStudyDialogProps {
+  /** The study to edit. Without it the dialog creates one. */
+  study?: ScanStudy;
+  /** The number of files that are uploaded after saving. */
+  fileCount?: number;
+  onSaved?: (study: ScanStudy) => void;
+  onClose: () => void;
+}
+
+export function ScanStudyDialog({ study, fileCount = 0, onSaved, onClose }: ScanStudyDialogProps) {
+  const { t } = useTranslation(['media', 'common']);
+  const { dossier, dossierKey } = useDossier();
+  const today = useToday();
+  const form = useApiForm({
+    schema: studySchema,
+    defaultValues: study
+      ? toFormValues(study)
+      : { version: 0, date: today, kind: suggestScanKind(dossier.dueDate, today) ?? '', note: '' },
+    onSubmit: async ({ version, ...values }, id) => {
+      const savedStudy = await (study
+        ? updateScanStudy(dossierKey, study.id, { version, ...values })
+        : createScanStudy(dossierKey, { id, ...values }));
+      onSaved?.(savedStudy);
+      onClose();
+    },
+    loadLatest: async () => {
+      const studies = await queryClient.fetchQuery({
+        ...getScanStudiesQuery(dossierKey),
+        staleTime: 0,
+      });
+      const latestStudy = studies.find(({ id }) => id === study?.id);
+      if (!latestStudy) throw new Error(`Scan study ${study?.id} was deleted`);
+      return toFormValues(latestStudy);
+    },
+  });
+  const date = useWatch({ control: form.control, name: 'date' });
+  const createLabel =
+    fileCount > 0 ? t('scans.form.upload', { count: fileCount }) : t('scans.form.continue');
+
+  return (
+    <FormDialog
+      form={form}
+      title={t(study ? 'scans.form.editTitle' : 'scans.form.createTitle', {
+        client: formatClientName(dossier),
+      })}
+      description={study ? undefined : t('upload.unsharedNotice')}
+      submitLabel={study ? undefined : createLabel}
+      onClose={onClose}
+    >
+      <ScanKindField control={form.control} name="kind" label={t('scans.form.kind')} />
+      <TextField
+        control={form.control}
+        name="date"
+        type="date"
+        max={MAX_DATE}
+        label={t('scans.form.date')}
+        hint={
+          isCalendarDate(date) &&
+          t('scans.form.term', { term: formatGestationalAge(dossier.dueDate, date) })
+        }
+      />
+      <TextAreaField
+        control={form.control}
+        name="note"
+        label={t('common:sharing.note')}
+        isOptional
+      />
+    </FormDialog>
+  );
+}

@@ -1,0 +1,115 @@
+import { createBrowserRouter, Navigate, type RouteObject } from 'react-router';
+import { NotFoundPage, RouteErrorPage } from './components/layout/ErrorPages';
+import { RequireSession } from './session/RequireSession';
+import { restoreSession } from './session/sessionLifecycle';
+import { RequireAdmin, StartRedirect } from './session/routeGuards';
+
+const dossierTabRoutes: RouteObject[] = [
+  {
+    index: true,
+    lazy: {
+      Component: async () => (await import('./pages/appointments/AppointmentsTab')).AppointmentsTab,
+    },
+  },
+  {
+    path: 'scans',
+    lazy: { Component: async () => (await import('./pages/scans/ScansTab')).ScansTab },
+  },
+  {
+    path: 'documents',
+    lazy: { Component: async () => (await import('./pages/documents/DocumentsTab')).DocumentsTab },
+  },
+  {
+    path: 'access-log',
+    lazy: {
+      Component: async () =>
+        (await import('./pages/accessLog/DossierAccessLogTab')).DossierAccessLogTab,
+    },
+  },
+];
+
+const adminRoutes: RouteObject[] = [
+  {
+    path: 'profile',
+    lazy: {
+      Component: async () =>
+        (await import('./pages/practice/PracticeProfilePage')).PracticeProfilePage,
+    },
+  },
+  {
+    path: 'staff',
+    lazy: { Component: async () => (await import('./pages/practice/StaffPage')).StaffPage },
+  },
+  {
+    path: 'access-log',
+    lazy: {
+      Component: async () => (await import('./pages/accessLog/AccessLogPage')).AccessLogPage,
+    },
+  },
+];
+
+const practiceRoutes: RouteObject[] = [
+  { index: true, element: <Navigate to="agenda" replace /> },
+  {
+    path: 'agenda',
+    lazy: { Component: async () => (await import('./pages/agenda/AgendaPage')).AgendaPage },
+  },
+  {
+    path: 'clients',
+    lazy: { Component: async () => (await import('./pages/clients/ClientsPage')).ClientsPage },
+  },
+  {
+    path: 'clients/:dossierId',
+    lazy: { Component: async () => (await import('./pages/dossier/DossierPage')).DossierPage },
+    children: dossierTabRoutes,
+  },
+  {
+    path: 'account',
+    lazy: {
+      Component: async () => (await import('./pages/account/StaffAccountPage')).StaffAccountPage,
+    },
+  },
+  { Component: RequireAdmin, children: adminRoutes },
+];
+
+const signedInRoutes: RouteObject[] = [
+  { index: true, Component: StartRedirect },
+  {
+    path: 'account',
+    lazy: {
+      Component: async () => (await import('./pages/account/ClientAccountPage')).ClientAccountPage,
+    },
+  },
+  {
+    path: 'practices/:practiceId',
+    lazy: { Component: async () => (await import('./components/layout/Shell')).Shell },
+    children: practiceRoutes,
+  },
+];
+
+const publicRoutes: RouteObject[] = [
+  {
+    path: 'forgot-password',
+    lazy: {
+      Component: async () => (await import('./pages/auth/ForgotPasswordPage')).ForgotPasswordPage,
+    },
+  },
+  {
+    path: 'join',
+    lazy: { Component: async () => (await import('./pages/join/JoinPage')).JoinPage },
+  },
+  { path: '*', Component: NotFoundPage },
+];
+
+export const router = createBrowserRouter(
+  [
+    {
+      loader: restoreSession,
+      shouldRevalidate: () => false,
+      HydrateFallback: () => null,
+      ErrorBoundary: RouteErrorPage,
+      children: [{ Component: RequireSession, children: signedInRoutes }, ...publicRoutes],
+    },
+  ],
+  { basename: import.meta.env.BASE_URL },
+);

@@ -1,0 +1,75 @@
+import { isAxiosError } from 'axios';
+import { fetchUser, logOut } from '@/api/auth';
+import { api, isUnauthenticated, requestAccessToken } from '@/api/client';
+import { queryClient } from '@/api/queryClient';
+import { clearActivity, isIdle, recordActivity } from './activity';
+import {
+  endSession,
+  getSession,
+  setAccessToken,
+  setSession,
+  subscribeToSession,
+  type User,
+} from './sessionStore';
+
+// Tabs share the refresh cookie. Each announces the id of the user that it now belongs to, or null.
+const cookieOwnerChannel = new BroadcastChannel('kiem-session');
+
+cookieOwnerChannel.onmessage = ({ data: userId }: MessageEvent<string | null>) => {
+  const session = getSession();
+  if (session.status === 'active' && session.user.id !== userId) endSession('expired');
+};
+
+subscribeToSession(() => {
+  if (getSession().status === 'signed_out') queryClient.clear();
+});
+
+/** Call with the access token of a completed sign-in. */
+export async function startSession(accessToken: string): Promise<void> {
+  const user = await fetchUser(accessToken);
+  const previousSession = getSession();
+  if (previousSession.status !== 'signed_out' && previousSession.user.id !== user.id) {
+    setSession({ status: 'signed_out' });
+  }
+  recordActivity();
+  setAccessToken(accessToken);
+  setSession({ status: 'active', user });
+  cookieOwnerChannel.postMessage(user.id);
+}
+
+async function revokeRefreshCookie(): Promise<void> {
+  clearActivity();
+  cookieOwnerChannel.postMessage(null);
+  try {
+    await logOut();
+  } catch (error) {
+    // With no recorded activity, the next page load repeats the revocation instead of a refresh.
+    if (!isAxiosError(error)) throw error;
+  }
+}
+
+/** Resumes the session of the refresh cookie on page load. */
+export async function restoreSession(): Promise<void> {
+  if (isIdle()) return revokeRefreshCookie();
+  try {
+    await startSession(await requestAccessToken());
+  } catch (error) {
+    if (!isUnauthenticated(error)) throw error;
+  }
+}
+
+/** Reloads the user after a change to the account or its memberships. */
+export async function reloadUser(): Promise<void> {
+  const response = await api.get<User>('/me');
+  setSession({ status: 'active', user: response.data });
+}
+
+export async function signOut(): Promise<void> {
+  await revokeRefreshCookie();
+  location.assign(import.meta.env.BASE_URL);
+}
+
+export async function signOutIdleUser(): Promise<void> {
+  endSession('idle');
+  await revokeRefreshCookie();
+}
