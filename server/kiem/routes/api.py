@@ -7,10 +7,21 @@ from typing import Any
 from fastapi import FastAPI
 from starlette.types import Lifespan
 
+from kiem.routes.auth import invites, sign_in
+from kiem.routes.client import devices, feedback, me
 from kiem.routes.client import dossiers as client_dossiers
 from kiem.routes.client import media as client_media
 from kiem.routes.public import app_links, health, live, pages
-from kiem.routes.staff import access_log, appointments, documents, dossiers, media, practice, scans
+from kiem.routes.staff import (
+    access_log,
+    appointments,
+    documents,
+    dossiers,
+    media,
+    members,
+    practice,
+    scans,
+)
 from kiem.schemas.base import ErrorResponse
 
 # Requests are matched in this order, so the app's sync routes come first.
@@ -18,6 +29,12 @@ ROUTERS = [
     client_dossiers.router,
     client_media.router,
     health.router,
+    sign_in.router,
+    invites.router,
+    me.router,
+    devices.router,
+    feedback.router,
+    members.router,
     practice.router,
     dossiers.router,
     appointments.router,

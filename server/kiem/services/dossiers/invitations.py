@@ -2,7 +2,7 @@
 
 from sqlalchemy import select
 
-from kiem.access.audit import Activity, record_activity
+from kiem.access.audit import Activity, Actor, record_activity
 from kiem.context import Context
 from kiem.crypto import hash_secret
 from kiem.errors import ApiError, ErrorCode
@@ -72,7 +72,7 @@ async def revoke_misaddressed_invitation(context: Context, staff: Staff, dossier
         await revoke_invitation(context, staff, dossier)
 
 
-async def unlink_account(context: Context, staff: Staff, dossier: Dossier) -> None:
+async def unlink_account(context: Context, actor: Actor | Staff, dossier: Dossier) -> None:
     user_id = dossier.client_user_id
     if user_id is None:
         return
@@ -81,4 +81,4 @@ async def unlink_account(context: Context, staff: Staff, dossier: Dossier) -> No
     await drop_dossier_messages(context, dossier.id)
     await mark_dossier_changed(context, dossier, affects_client=False)
     activity = Activity(AuditAction.UNSHARE, AuditObjectType.ACCOUNT, dossier.id, user_id)
-    await record_activity(context, staff, activity)
+    await record_activity(context, actor, activity)
