@@ -32,7 +32,7 @@ export function useSubmit<Values extends FieldValues>(
   function showError(error: unknown) {
     const fieldErrors = Object.entries(error instanceof ApiError ? error.fields : {});
     for (const [name, code] of fieldErrors) {
-      if (isFieldName(name)) {
+      if (code && isFieldName(name)) {
         form.setError(name, { message: translateFieldError(t, code) }, { shouldFocus: true });
       }
     }

@@ -5,12 +5,10 @@ import type { LockActions } from '../../services/account/lock';
 import { runInBackground } from '../../services/backgroundTasks';
 import { useServices } from '../useServices';
 
-export function useLock(): UnlockMethods & LockActions {
+/** The unlock methods are undefined until the phone has reported them. */
+export function useLock(): Partial<UnlockMethods> & LockActions {
   const { gateways, lock } = useServices();
-  const [methods, setMethods] = useState<UnlockMethods>({
-    biometricKind: null,
-    hasDevicePasscode: false,
-  });
+  const [methods, setMethods] = useState<UnlockMethods>();
 
   useEffect(() => {
     runInBackground(gateways.biometrics.getUnlockMethods().then(setMethods));

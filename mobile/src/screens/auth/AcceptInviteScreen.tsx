@@ -32,7 +32,7 @@ export function AcceptInviteScreen({ navigation, route }: RootScreenProps<'Accep
 
   function showInvite(foundInvite: Invite) {
     setInvite(foundInvite);
-    setPendingInviteCode(foundInvite.code);
+    setPendingInviteCode(null);
   }
 
   function openSignIn(code: string, email?: string) {

@@ -44,7 +44,7 @@ function LockContent() {
 
   const promptOnOpen = useEffectEvent(promptForBiometrics);
   useEffect(() => {
-    if (biometricKind !== null) promptOnOpen();
+    if (biometricKind) promptOnOpen();
   }, [biometricKind]);
 
   return (
@@ -57,7 +57,7 @@ function LockContent() {
         </Heading>
       </View>
       {isPasswordShown && <UnlockForm isAutoFocused={isPasswordChosen} />}
-      {biometricKind !== null && (
+      {biometricKind && (
         <Button
           variant={isPasswordShown ? 'text' : 'filled'}
           icon={biometricKind === 'face' ? 'scan-outline' : 'finger-print-outline'}
@@ -73,7 +73,7 @@ function LockContent() {
         />
       )}
       <View style={styles.footer}>
-        {practice && <UrgentCallButton practice={practice} />}
+        {practice && <UrgentCallButton practice={practice} variant="outlined" />}
         <SignOutButton variant="text" />
       </View>
     </Screen>

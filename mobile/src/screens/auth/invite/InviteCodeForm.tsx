@@ -20,7 +20,9 @@ interface InviteCodeFormProps {
 export function InviteCodeForm({ linkedCode, onFound }: InviteCodeFormProps) {
   const { t } = useTranslation();
   const { previewInvite } = useInvites();
-  const form = useForm({ defaultValues: { code: formatInviteCode(linkedCode ?? '') } });
+  const form = useForm({
+    defaultValues: { code: formatInviteCode(normalizeInviteCode(linkedCode ?? '')) },
+  });
   const submission = useSubmit(
     form,
     async (values) => {

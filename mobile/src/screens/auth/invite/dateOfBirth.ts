@@ -13,6 +13,8 @@ const DATE_FORMATS = [
   { shape: /^\d{1,2} \d{1,2} \d{4}$/, format: 'd M yyyy' },
   { shape: /^\d{4} \d{1,2} \d{1,2}$/, format: 'yyyy M d' },
   { shape: /^\d{1,2} \D+ \d{4}$/, format: 'd MMMM yyyy' },
+  // The Dutch locale matches an abbreviated month together with the separator after it.
+  { shape: /^\d{1,2} \D+ \d{4}$/, format: 'd MMMyyyy' },
   { shape: /^\d{6}$/, format: 'ddMMyy' },
   { shape: /^\d{8}$/, format: 'ddMMyyyy' },
   { shape: /^\d{8}$/, format: 'yyyyMMdd' },
