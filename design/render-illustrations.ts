@@ -1,5 +1,5 @@
 /**
- * Renders the SVG sources to the raster assets of the app and the console.
+ * Renders the SVG sources to the raster assets of the app, the console and the server's pages.
  *
  * The watercolour filters need a browser. Each source is inlined in a page together with
  * definitions.svg, which holds the shared filters and gradients.
@@ -73,9 +73,17 @@ const LOGO_ASSETS: Omit<Asset, 'sourcePath'>[] = [
   { outputPath: 'mobile/assets/app/notification-icon.png', width: 96, css: SILHOUETTE_CSS },
   { outputPath: 'console/src/assets/logo.webp', width: 144 },
   { outputPath: 'console/src/assets/favicon.png', width: 64 },
+  { outputPath: 'server/kiem/static/icon.png', width: 144 },
 ];
 
-const CONSOLE_ILLUSTRATION_NAMES = new Set(['welcome', 'empty-state', 'error']);
+const CONSOLE_ILLUSTRATION_NAMES = new Set([
+  'welcome',
+  'empty-state',
+  'empty-scans',
+  'empty-documents',
+  'error',
+]);
+const SERVER_ILLUSTRATION_NAMES = new Set(['welcome', 'locked']);
 
 function getSourceName(sourcePath: string): string {
   return path.basename(sourcePath, '.svg');
@@ -89,6 +97,12 @@ function listIllustrationAssets(sourcePath: string): Asset[] {
   ];
   if (CONSOLE_ILLUSTRATION_NAMES.has(name)) {
     assets.push({ sourcePath, outputPath: `console/src/assets/${name}.webp` });
+  }
+  if (SERVER_ILLUSTRATION_NAMES.has(name)) {
+    assets.push(
+      { sourcePath, outputPath: `server/kiem/static/${name}.webp` },
+      { sourcePath, outputPath: `server/kiem/static/${name}-dark.webp`, css: DARK_CSS },
+    );
   }
   return assets;
 }

@@ -4,6 +4,7 @@ It listens on loopback. With PUBLIC_URL set to this computer's LAN address, such
 http://192.168.1.20:8000, it listens on all interfaces and puts that address in its links.
 """
 
+import logging
 from pathlib import Path
 from urllib.parse import urlsplit
 
@@ -22,7 +23,7 @@ SERVER_DIRECTORY = Path(__file__).parent.parent
 
 
 def create_api_app() -> FastAPI:
-    configure_logging()
+    configure_logging(logging.WARNING)
     environment = DevelopmentEnvironment()
     app = create_development_app(
         environment.settings, environment.gateways, environment.inbox, environment.storage

@@ -4,6 +4,7 @@ import os
 from pathlib import Path
 
 from pydantic import SecretStr
+from sqlalchemy import make_url
 
 from dev.gateways import InboxMailGateway, InboxPushGateway, InboxSmsGateway
 from dev.inbox import FileInbox, Inbox
@@ -60,11 +61,12 @@ class DevelopmentEnvironment:
             database_url, os.environ.get("PUBLIC_URL") or DEFAULT_PUBLIC_URL
         )
         self.broker_url = f"sqla+postgresql+psycopg://{database_url.partition('://')[2]}"
-        self.inbox = FileInbox(DATA_DIRECTORY / "inbox.jsonl")
-        self.storage = DirectoryStorage(DATA_DIRECTORY / "storage", self.settings.public_url)
-        self.gateways = create_gateways(
-            self.inbox, self.storage, CeleryTaskQueue(self.broker_url), MemoryRateLimiter()
-        )
+        # Per database, since the clean-up deletes every file that its database does not name.
+        directory = DATA_DIRECTORY / str(make_url(database_url).database)
+        self.inbox = FileInbox(directory / "inbox.jsonl")
+        self.storage = DirectoryStorage(directory / "storage", self.settings.public_url)
+        task_queue = CeleryTaskQueue(self.broker_url, timeouts={})
+        self.gateways = create_gateways(self.inbox, self.storage, task_queue, MemoryRateLimiter())
 
     def create_resources(self) -> Resources:
         return Resources(self.settings, self.gateways, Database(self.settings))

@@ -10,8 +10,7 @@ from sqlalchemy import exists, make_url, select
 from sqlalchemy.exc import ArgumentError
 
 from dev.environment import CONSOLE_URL, DevelopmentEnvironment
-from dev.sample_data import seed_sample_data
-from dev.sample_data.logins import SAMPLE_LOGINS, SAMPLE_PASSWORD
+from dev.sample_data import SAMPLE_INVITE_CODES, SAMPLE_LOGINS, SAMPLE_PASSWORD, seed_sample_data
 from dev.temporary_database import connect_to_server, get_database_url
 from kiem.context import Resources, open_context
 from kiem.database import migrate_database
@@ -60,6 +59,9 @@ def _print_overview(public_url: str) -> None:
     print(f"\nTest logins, all with the password {SAMPLE_PASSWORD}")
     for email, description in SAMPLE_LOGINS.items():
         print(f"  {email:<24}{description}")
+    print("Invite codes")
+    for code, description in SAMPLE_INVITE_CODES.items():
+        print(f"  {code:<24}{description}")
 
 
 if __name__ == "__main__":

@@ -7,6 +7,7 @@ from uuid import UUID
 from fastapi import APIRouter
 from sqlalchemy import update
 
+from dev.sample_data.logins import SAMPLE_PASSWORD
 from kiem.clock import get_now
 from kiem.context import Context
 from kiem.models.invitation import Invitation, InvitationStatus
@@ -16,7 +17,6 @@ from kiem.routes.dependencies import RequestContext
 from kiem.schemas.base import ApiModel
 from kiem.services.accounts.passwords import hash_password
 
-TEST_PASSWORD = "kiem-test-wachtwoord"  # noqa: S105 - a published test login
 STAFF_NAMES = {
     StaffRole.ADMIN: "Marit Visser",
     StaffRole.MIDWIFE: "Fenna Bakker",
@@ -46,7 +46,7 @@ class CreatedPractice(ApiModel):
 async def create_test_practice(
     context: RequestContext, request: PracticeRequest | None = None
 ) -> CreatedPractice:
-    password_hash = await hash_password(TEST_PASSWORD)
+    password_hash = await hash_password(SAMPLE_PASSWORD)
     practice = Practice(
         name=(request or PracticeRequest()).name,
         street="Lindelaan 12",
@@ -83,4 +83,4 @@ async def _create_staff(
     context.db.add(
         Staff(practice_id=practice.id, user_id=user.id, name=STAFF_NAMES[role], role=role)
     )
-    return Login(email=user.email, password=TEST_PASSWORD)
+    return Login(email=user.email, password=SAMPLE_PASSWORD)

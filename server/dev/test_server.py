@@ -20,6 +20,7 @@ from dev import test_routes
 from dev.app import create_development_app
 from dev.environment import ROOT_DIRECTORY, create_gateways, create_settings
 from dev.inbox import MemoryInbox
+from dev.sample_data import seed_sample_data
 from dev.storage import DirectoryStorage
 from dev.task_queue import InProcessTaskQueue
 from dev.temporary_database import create_temporary_database
@@ -68,8 +69,6 @@ async def _serve(
 ) -> None:
     resources: Resources = app.state.resources
     if sample_data:
-        from dev.sample_data import seed_sample_data
-
         async with open_context(resources) as context:
             await seed_sample_data(context)
     config = uvicorn.Config(

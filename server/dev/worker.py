@@ -1,6 +1,8 @@
 """The worker and the schedule of `npm run dev`, with PostgreSQL as the broker."""
 
-from celery.beat import EmbeddedService
+from threading import Thread
+
+from celery.beat import Service
 
 from dev.environment import DevelopmentEnvironment
 from kiem.logs import configure_logging
@@ -11,7 +13,7 @@ def run_worker() -> None:
     configure_logging()
     environment = DevelopmentEnvironment()
     app = create_celery_app(environment.broker_url, environment.create_resources)
-    EmbeddedService(app, thread=True).start()
+    Thread(target=Service(app).start, name="schedule", daemon=True).start()
     app.worker_main(["--quiet", "worker", "--pool=solo"])
 
 

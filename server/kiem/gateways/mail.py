@@ -60,7 +60,8 @@ def build_mime_message(mail: Mail, *, sender: str) -> EmailMessage:
     message = EmailMessage()
     message["From"] = sender
     message["To"] = mail.recipient
-    message["Subject"] = " ".join(mail.subject.split())
+    # The email package decodes an RFC 2047 word ("=?…?="), and writes out a line break in it.
+    message["Subject"] = " ".join(mail.subject.replace("=?", "= ?").split())
     message["Date"] = formatdate()
     message["Message-ID"] = make_msgid(domain=parseaddr(sender)[1].rpartition("@")[2])
     message["Auto-Submitted"] = "auto-generated"

@@ -1,4 +1,5 @@
 import threading
+from collections.abc import Mapping
 from concurrent.futures import ThreadPoolExecutor
 from typing import Protocol
 
@@ -7,7 +8,7 @@ from celery import Celery
 from kombu.exceptions import OperationalError
 
 DELIVERY_TASK_NAME = "deliver_messages"
-BROKER_TIMEOUT_SECONDS = 2
+REDIS_TIMEOUTS_SECONDS = {"socket_connect_timeout": 2, "socket_timeout": 2}
 
 logger = structlog.get_logger()
 
@@ -20,10 +21,11 @@ class TaskQueue(Protocol):
 class CeleryTaskQueue:
     """Publishes on a background thread, so that a broker outage delays no request."""
 
-    def __init__(self, broker_url: str) -> None:
+    def __init__(
+        self, broker_url: str, timeouts: Mapping[str, int] = REDIS_TIMEOUTS_SECONDS
+    ) -> None:
         self._celery = Celery(broker=broker_url, set_as_current=False)
-        self._celery.conf.broker_transport_options = {"max_retries": 0}
-        self._celery.conf.broker_connection_timeout = BROKER_TIMEOUT_SECONDS
+        self._celery.conf.broker_transport_options = {"max_retries": 0, **timeouts}
         self._executor = ThreadPoolExecutor(max_workers=1, thread_name_prefix="task-queue")
         self._is_publish_queued = threading.Event()
 

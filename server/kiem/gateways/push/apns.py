@@ -25,7 +25,7 @@ class ApnsGateway:
         self, client: httpx.AsyncClient, *, private_key: str, key_id: str, team_id: str, topic: str
     ) -> None:
         self._client = client
-        self._private_key = private_key
+        self._private_key = jwt.Key.load(private_key, "ES256")
         self._key_id = key_id
         self._team_id = team_id
         self._topic = topic

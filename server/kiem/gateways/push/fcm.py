@@ -42,6 +42,7 @@ class FcmGateway:
     def __init__(self, client: httpx.AsyncClient, account: ServiceAccount) -> None:
         self._client = client
         self._account = account
+        self._private_key = jwt.Key.load(account.private_key.get_secret_value(), "RS256")
         self._access_token = ""
         self._renew_token_at = 0.0
 
@@ -84,7 +85,7 @@ class FcmGateway:
             "iat": now,
             "exp": now + ASSERTION_LIFETIME_SECONDS,
         }
-        assertion = jwt.encode(claims, account.private_key.get_secret_value(), algorithm="RS256")
+        assertion = jwt.encode(claims, self._private_key, algorithm="RS256")
         response = await self._client.post(
             account.token_uri, data={"grant_type": OAUTH_GRANT_TYPE, "assertion": assertion}
         )
