@@ -1,7 +1,9 @@
 """Access tokens. A token only names a session; `access.sessions` decides whether it is active."""
 
+import time
 from dataclasses import dataclass
 from datetime import timedelta
+from functools import lru_cache
 from uuid import UUID
 
 import jwt
@@ -14,6 +16,7 @@ from kiem.settings import Settings
 ACCESS_TOKEN_LIFETIME = timedelta(minutes=15)
 ALGORITHM = "HS256"
 KEY_PURPOSE = "access-token"
+VERIFIED_TOKEN_CACHE_SIZE = 10_000
 
 
 @dataclass(frozen=True)
@@ -37,7 +40,16 @@ def encode_access_token(settings: Settings, claims: AccessClaims) -> str:
 
 def decode_access_token(settings: Settings, token: str) -> AccessClaims:
     try:
-        payload = jwt.decode(token, load_signing_key(settings, KEY_PURPOSE), [ALGORITHM])
+        claims, expiry_timestamp = _verify_token(derive_key(settings, KEY_PURPOSE), token)
     except jwt.InvalidTokenError as error:
         raise ApiError(ErrorCode.UNAUTHENTICATED, "access token is invalid or expired") from error
-    return AccessClaims(user_id=UUID(payload["sub"]), session_id=UUID(payload["sid"]))
+    if expiry_timestamp <= time.time():
+        raise ApiError(ErrorCode.UNAUTHENTICATED, "access token is expired")
+    return claims
+
+
+# Parsing a token is a quarter of a sync request. Expiry and the session are checked on each use.
+@lru_cache(maxsize=VERIFIED_TOKEN_CACHE_SIZE)
+def _verify_token(key: bytes, token: str) -> tuple[AccessClaims, int]:
+    payload = jwt.decode(token, jwt.Key.load(key, ALGORITHM), [ALGORITHM])
+    return AccessClaims(UUID(payload["sub"]), UUID(payload["sid"])), payload["exp"]
