@@ -8,6 +8,8 @@ const ES_MODULE_PACKAGES = [
   '@expo',
   '@react-navigation',
   'standard-navigation',
+  'fast-check',
+  'pure-rand',
 ];
 
 /** Returns one Jest project for iOS and one for Android, each with `options`. */

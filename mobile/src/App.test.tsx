@@ -1,8 +1,55 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { createClientFixture, renderApp } from '../dev/testing/renderApp';
+import { PASSWORD } from '../dev/memoryApi/createMemoryApi';
+import { fillField, pressButton } from '../dev/testing/interactions';
+import { createClientFixture, launchApp, renderApp } from '../dev/testing/renderApp';
+import { LOCK_TIMEOUT_MS } from './services/account/lock';
 
-test('smoke', async () => {
-  await renderApp(createClientFixture());
-  await screen.findAllByText(/De Linde/);
+async function renderHome() {
+  const fixture = createClientFixture();
+  fixture.api.addScanStudy(fixture.dossier);
+  const app = await renderApp({ ...fixture, biometricKind: null });
+  await screen.findByText('Week 11');
+  return app;
+}
+
+async function unlockWithPassword() {
+  await fillField('Password', PASSWORD);
+  await pressButton('Unlock');
+}
+
+test('a cold start shows Home from the cache while no request is answered', async () => {
+  const { api, phone } = await renderHome();
+  await screen.unmount();
+  api.interceptRequests('', () => new Promise(() => undefined));
+
+  await launchApp(phone);
+
+  expect(screen.getByText('Week 11')).toBeOnTheScreen();
+});
+
+test('the lock covers an open sheet, and unlocking returns to it', async () => {
+  const { phone } = await renderHome();
+  await pressButton(/^Scans/);
+  await pressButton(/^Dating scan/);
+  await pressButton('Share');
+
+  await act(() => phone.spendTimeInBackground(LOCK_TIMEOUT_MS));
+  expect(screen.queryByText('Share this photo?')).toBeNull();
+  await unlockWithPassword();
+
+  expect(await screen.findByText('Share this photo?')).toBeOnTheScreen();
+});
+
+test('an invite link opens under the lock', async () => {
+  const { api, phone } = await renderHome();
+  api.addInvite('ABCD2345', api.addDossier(null));
+  await act(() => phone.spendTimeInBackground(LOCK_TIMEOUT_MS));
+
+  await act(() => phone.openUrl('kiem://invite#ABCD2345'));
+  await screen.findByText('Add to my account', { includeHiddenElements: true });
+  expect(screen.queryByText('Add to my account')).toBeNull();
+  await unlockWithPassword();
+
+  expect(await screen.findByRole('button', { name: 'Add to my account' })).toBeOnTheScreen();
 });

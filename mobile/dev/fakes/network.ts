@@ -6,7 +6,7 @@ import { createEmitter } from './createEmitter';
 const ABNORMAL_CLOSE_CODE = 1006;
 
 /** The way to a real server or to the in-memory API. */
-export type Backend = Omit<NetworkGateway, 'onConnect'>;
+export type Backend = Omit<NetworkGateway, 'onConnectionChange'>;
 
 /** Returns the phone's connection to `backend`, with a switch for airplane mode. */
 export function createFakeNetwork(backend: Backend) {
@@ -16,7 +16,7 @@ export function createFakeNetwork(backend: Backend) {
 
   const gateway: NetworkGateway = {
     apiUrl: backend.apiUrl,
-    onConnect: connections.subscribe,
+    onConnectionChange: connections.subscribe,
     httpAdapter: (config) =>
       isOffline
         ? Promise.reject(new AxiosError('Network Error', AxiosError.ERR_NETWORK, config))
@@ -36,7 +36,7 @@ export function createFakeNetwork(backend: Backend) {
     isOffline = nextIsOffline;
     sockets.forEach((socket) => socket.close());
     sockets.clear();
-    if (!isOffline) connections.emit();
+    connections.emit();
   }
 
   return { gateway, setOffline };

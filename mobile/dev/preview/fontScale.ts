@@ -5,7 +5,7 @@ const SCALED_PROPERTIES = ['font-size', 'line-height'];
 function getMaxScale(element: Element): number {
   const fiberKey = Object.keys(element).find((key) => key.startsWith('__reactFiber$'));
   let fiber = fiberKey && (Reflect.get(element, fiberKey) as Fiber | undefined);
-  for (let depth = 0; fiber && depth < 4; depth++, fiber = fiber.return) {
+  for (let depth = 0; fiber && depth < 6; depth++, fiber = fiber.return) {
     const maxScale = fiber.memoizedProps?.maxFontSizeMultiplier;
     if (fiber.memoizedProps?.allowFontScaling === false) return 1;
     if (maxScale) return maxScale;

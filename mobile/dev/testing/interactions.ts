@@ -1,4 +1,6 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { act, screen, userEvent } from '@testing-library/react-native';
+
+import type { FakePhone } from '../fakes/createFakePhone';
 
 /** Waits for the button with the accessible name `name`, and presses it. */
 export async function pressButton(name: string | RegExp): Promise<void> {
@@ -10,6 +12,15 @@ export async function fillField(label: string, text: string): Promise<void> {
   await userEvent.paste(await screen.findByLabelText(label), text);
 }
 
-export async function pressTab(name: string): Promise<void> {
+export async function pressTab(name: string | RegExp): Promise<void> {
   await userEvent.press(await screen.findByRole('tab', { name }));
+}
+
+export async function pressButtons(...names: (string | RegExp)[]): Promise<void> {
+  for (const name of names) await pressButton(name);
+}
+
+/** Delivers a push, which starts a sync. */
+export async function receivePush(phone: FakePhone): Promise<void> {
+  await act(() => phone.receivePush());
 }

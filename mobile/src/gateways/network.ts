@@ -18,8 +18,8 @@ export interface NetworkGateway {
   apiUrl: string;
   httpAdapter: AxiosAdapter;
   openSocket(url: string, handlers: SocketHandlers): Socket;
-  /** Calls `handler` when the device gets a network connection. */
-  onConnect(handler: () => void): Unsubscribe;
+  /** Calls `handler` when the device gains or loses its network connection. */
+  onConnectionChange(handler: () => void): Unsubscribe;
 }
 
 export type PushPermission = 'granted' | 'denied' | 'undetermined';

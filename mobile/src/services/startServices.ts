@@ -59,7 +59,8 @@ export function startServices(services: Services): Unsubscribe {
       lock.handleBackground();
       liveUpdates.disconnect();
     }),
-    gateways.network.onConnect(connectToServer),
+    // After a loss the sync fails at once, which is what shows the offline state.
+    gateways.network.onConnectionChange(connectToServer),
     gateways.push.onReceive(requestSync),
     gateways.linking.onUrl((url) => openInviteUrl(services, url)),
     careStore.subscribe(saveChanges),

@@ -9,11 +9,11 @@ export function createNetworkGateway(apiUrl: string): NetworkGateway {
     apiUrl,
     httpAdapter: axios.getAdapter('xhr'),
     openSocket: openWebSocket,
-    onConnect(handler) {
+    onConnectionChange(handler) {
       // Android repeats the event whenever a capability of the same network changes.
       let wasConnected: boolean | undefined;
       const subscription = addNetworkStateListener(({ isConnected }) => {
-        if (isConnected && !wasConnected) handler();
+        if (isConnected !== wasConnected) handler();
         wasConnected = isConnected;
       });
       return () => subscription.remove();

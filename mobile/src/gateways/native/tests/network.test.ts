@@ -6,14 +6,14 @@ import { createNetworkGateway } from '../network';
 jest.mock('expo-network', () => ({ addNetworkStateListener: jest.fn() }));
 jest.mock('axios', () => ({ getAdapter: jest.fn() }));
 
-test('onConnect reports each new connection once', () => {
+test('onConnectionChange reports each gain and loss once', () => {
   const handler = jest.fn();
-  createNetworkGateway('https://api.kiem.example').onConnect(handler);
+  createNetworkGateway('https://api.kiem.example').onConnectionChange(handler);
   const [listener] = jest.mocked(addNetworkStateListener).mock.lastCall;
 
-  [false, true, true, false, true].forEach((isConnected) => listener({ isConnected }));
+  [true, true, false, false, true].forEach((isConnected) => listener({ isConnected }));
 
-  expect(handler).toHaveBeenCalledTimes(2);
+  expect(handler).toHaveBeenCalledTimes(3);
 });
 
 test('the API address loses its trailing slash', () => {
