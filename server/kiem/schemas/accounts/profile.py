@@ -67,4 +67,5 @@ class DeviceRegistration(ApiModel):
 
 class FeedbackCreate(ApiModel):
     kind: FeedbackKind
-    body: RequiredText
+    # Checked again after Unicode normalization, which can lengthen a text.
+    body: Annotated[RequiredText, Field(max_length=2000)]

@@ -14,7 +14,6 @@ from sqlalchemy import ColumnElement, delete, select
 from kiem.access.sessions import IS_SESSION_ACTIVE
 from kiem.clock import get_now
 from kiem.context import Context
-from kiem.crypto import derive_key
 from kiem.errors import ApiError, ErrorCode
 from kiem.models.audit import AuditAction
 from kiem.models.user import SessionAudience, User, UserSession
@@ -22,7 +21,7 @@ from kiem.services.accounts.account_log import record_account_activity, record_a
 from kiem.services.accounts.sign_in.known_networks import remember_network
 from kiem.services.live import notify_sessions_ended
 from kiem.settings import Settings
-from kiem.tokens import ALGORITHM, AccessClaims, encode_access_token
+from kiem.tokens import ALGORITHM, AccessClaims, encode_access_token, load_signing_key
 
 KEY_PURPOSE = "refresh-token"
 
@@ -99,14 +98,14 @@ def _issue_tokens(settings: Settings, session: UserSession) -> SessionTokens:
     }
     return SessionTokens(
         access_token=encode_access_token(settings, AccessClaims(session.user_id, session.id)),
-        refresh_token=jwt.encode(payload, derive_key(settings, KEY_PURPOSE), ALGORITHM),
+        refresh_token=jwt.encode(payload, load_signing_key(settings, KEY_PURPOSE), ALGORITHM),
         audience=session.audience,
     )
 
 
 def _decode_refresh_token(settings: Settings, token: str | None) -> RefreshClaims | None:
     try:
-        payload = jwt.decode(token or "", derive_key(settings, KEY_PURPOSE), [ALGORITHM])
+        payload = jwt.decode(token or "", load_signing_key(settings, KEY_PURPOSE), [ALGORITHM])
     except jwt.InvalidTokenError:
         return None
     return RefreshClaims(

@@ -68,5 +68,5 @@ async def delete_pending_codes(context: Context, user_id: UUID) -> None:
 
 
 async def release_connection(context: Context) -> None:
-    """Commit, so that no pooled connection or row lock is held during the slow work that follows."""
+    """Commit, so that the slow work that follows holds no pooled connection or row lock."""
     await context.db.commit()
