@@ -1,5 +1,6 @@
 import type { Schema } from '@kiem/common/api';
 import type { APIRequestContext } from '@playwright/test';
+import type { TestFile } from './files';
 
 export interface Login {
   email: string;
@@ -34,6 +35,11 @@ export class ApiClient {
 
   put<Result>(path: string, data: object): Promise<Result> {
     return this.send('PUT', path, data);
+  }
+
+  async upload(path: string, multipart: Record<string, string | TestFile>): Promise<void> {
+    const options = { multipart, headers: this.headers, failOnStatusCode: true };
+    await this.request.post(this.basePath + path, options);
   }
 
   withAccessToken(accessToken: string | null, basePath = ''): ApiClient {

@@ -79,9 +79,10 @@ def create_storage_router(storage: DirectoryStorage) -> APIRouter:
         path = storage.directory / key
         if not path.is_file():
             return Response(status_code=404)
-        return FileResponse(
-            path, headers={"Content-Disposition": disposition, "Cache-Control": "no-store"}
-        )
+        # The API's default policy forbids framing, which the console's PDF preview needs.
+        policy = "frame-ancestors *"
+        headers = {"Content-Disposition": disposition, "Content-Security-Policy": policy}
+        return FileResponse(path, headers={**headers, "Cache-Control": "no-store"})
 
     return router
 

@@ -26,8 +26,7 @@ export function getStaffInviteQuery(token: string) {
   });
 }
 
-export async function acceptStaffInviteAsNewUser(token: string, name: string, password: string) {
-  const body = { token, name, password };
+export async function acceptStaffInviteAsNewUser(body: Schema<'AcceptStaffInviteRequest'>) {
   return (await publicApi.post<LoginResponse>('/staff-invites/accept', body)).data;
 }
 

@@ -36,6 +36,7 @@ class StaffDocument(ApiModel):
     page_count: int
     shared: bool
     shared_at: datetime | None
+    created_at: datetime
     updated_at: datetime
 
 

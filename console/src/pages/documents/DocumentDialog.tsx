@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod/mini';
 import { getDocumentsQuery, updateDocument, type DossierDocument } from '@/api/documents';
-import { queryClient } from '@/api/queryClient';
+import { fetchLatest } from '@/api/queryClient';
 import { ChoiceField, TextField } from '@/components/form/fields';
 import { requiredText } from '@/components/form/fieldSchemas';
 import { FormDialog } from '@/components/form/FormDialog';
@@ -37,10 +37,7 @@ export function DocumentDialog({
       onClose();
     },
     loadLatest: async () => {
-      const documents = await queryClient.fetchQuery({
-        ...getDocumentsQuery(dossierKey),
-        staleTime: 0,
-      });
+      const documents = await fetchLatest(getDocumentsQuery(dossierKey));
       const latestDocument = documents.find(({ id }) => id === document.id);
       if (!latestDocument) throw new Error(`Document ${document.id} was deleted`);
       return toFormValues(latestDocument);

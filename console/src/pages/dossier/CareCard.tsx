@@ -1,5 +1,5 @@
 import { getPracticeDate } from '@kiem/common/dates';
-import { Archive, Plus, Undo2 } from 'lucide-react';
+import { Archive, Download, Plus, Undo2 } from 'lucide-react';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { endCare, undoEndOfCare } from '@/api/dossiers';
@@ -11,6 +11,7 @@ import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { showToast, showUndoToast } from '@/components/ui/toastManager';
 import { formatClientName } from '@/formatting/care';
 import { formatDate } from '@/formatting/dates';
+import { ExportDossierDialog } from '@/pages/accessLog/ExportDossierDialog';
 import type { DossierContext } from './dossierContext';
 import { NewDossierDialog } from './form/NewDossierDialog';
 
@@ -46,9 +47,9 @@ function EndCareDialog({ dossier, dossierKey, onUndo, onClose }: EndCareDialogPr
 }
 
 export function CareCard(context: DossierContext) {
-  const { t } = useTranslation('dossier');
+  const { t } = useTranslation(['dossier', 'accessLog']);
   const { dossier, dossierKey } = context;
-  const [openDialog, setOpenDialog] = useState<'end_care' | 'new_pregnancy'>();
+  const [openDialog, setOpenDialog] = useState<'end_care' | 'new_pregnancy' | 'export'>();
   const closeDialog = () => setOpenDialog(undefined);
   const resumption = useAction(
     () => undoEndOfCare(dossierKey),
@@ -82,7 +83,11 @@ export function CareCard(context: DossierContext) {
             {t('care.end')}
           </Button>
         )}
+        <Button size="small" icon={Download} onClick={() => setOpenDialog('export')}>
+          {t('accessLog:export.action')}
+        </Button>
       </div>
+      {openDialog === 'export' && <ExportDossierDialog {...context} onClose={closeDialog} />}
       {openDialog === 'end_care' && (
         <EndCareDialog {...context} onUndo={() => resumption.mutate()} onClose={closeDialog} />
       )}

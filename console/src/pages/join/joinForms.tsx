@@ -21,12 +21,13 @@ interface JoinFormProps {
 }
 
 export function NewUserForm({ token, email, onAccepted }: JoinFormProps & { email: string }) {
-  const { t } = useTranslation(['account', 'auth']);
+  const { t, i18n } = useTranslation(['account', 'auth']);
+  const language = i18n.language === 'nl' ? 'nl' : 'en';
   const form = useApiForm({
     schema: newUserSchema,
     defaultValues: { name: '', email, password: '' },
     onSubmit: async ({ name, password }) =>
-      onAccepted(await acceptStaffInviteAsNewUser(token, name, password)),
+      onAccepted(await acceptStaffInviteAsNewUser({ token, name, password, language })),
   });
   return (
     <Form form={form} submitLabel={t('join.createAccount')} submitProps={SUBMIT_PROPS}>

@@ -2,7 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { Watch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { getPracticeQuery, updatePractice, type Practice } from '@/api/practice';
-import { queryClient } from '@/api/queryClient';
+import { fetchLatest } from '@/api/queryClient';
 import { FieldRow } from '@/components/form/Field';
 import { TextAreaField, TextField } from '@/components/form/fields';
 import { Form } from '@/components/form/Form';
@@ -27,10 +27,7 @@ function PracticeEditor({ practice }: { practice: Practice }) {
       showToast(t('common:form.saved'));
       await reloadUser();
     },
-    loadLatest: async () =>
-      toFormValues(
-        await queryClient.fetchQuery({ ...getPracticeQuery(practice.id), staleTime: 0 }),
-      ),
+    loadLatest: async () => toFormValues(await fetchLatest(getPracticeQuery(practice.id))),
   });
   const { control } = form;
 

@@ -1,7 +1,7 @@
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod/mini';
-import { queryClient } from '@/api/queryClient';
+import { fetchLatest } from '@/api/queryClient';
 import { createScanStudy, getScanStudiesQuery, updateScanStudy, type ScanStudy } from '@/api/scans';
 import { ScanKindField } from '@/components/care/ScanKindField';
 import { TextAreaField, TextField } from '@/components/form/fields';
@@ -51,10 +51,7 @@ export function ScanStudyDialog({ study, fileCount = 0, onSaved, onClose }: Scan
       onClose();
     },
     loadLatest: async () => {
-      const studies = await queryClient.fetchQuery({
-        ...getScanStudiesQuery(dossierKey),
-        staleTime: 0,
-      });
+      const studies = await fetchLatest(getScanStudiesQuery(dossierKey));
       const latestStudy = studies.find(({ id }) => id === study?.id);
       if (!latestStudy) throw new Error(`Scan study ${study?.id} was deleted`);
       return toFormValues(latestStudy);
