@@ -22,7 +22,7 @@ export const CALENDAR_WEEKS = Array.from(
   (_, index) => FIRST_WEEK + index,
 );
 
-/* eslint-disable @typescript-eslint/no-require-imports -- Metro evaluates a module at its first require(), so only the active language is loaded. */
+// Metro evaluates a module at its first require(), so only the active language is loaded.
 const CONTENT_LOADERS: Record<Language, () => CalendarContent> = {
   nl: () => require<CalendarContent>('./calendar/nl.json'),
   en: () => require<CalendarContent>('./calendar/en.json'),
@@ -35,7 +35,6 @@ const CONTENT_LOADERS: Record<Language, () => CalendarContent> = {
   zh: () => require<CalendarContent>('./calendar/zh.json'),
   uk: () => require<CalendarContent>('./calendar/uk.json'),
 };
-/* eslint-enable @typescript-eslint/no-require-imports */
 
 export function loadCalendarContent(language: Language): CalendarContent {
   return CONTENT_LOADERS[language]();

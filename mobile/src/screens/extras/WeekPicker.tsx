@@ -33,13 +33,9 @@ export function WeekPicker({ selectedWeek, onSelect }: WeekPickerProps) {
       </View>
       <View style={styles.grid}>
         {CALENDAR_WEEKS.filter((week) => getTrimester(week) === trimester).map((week) => (
-          <WeekChip
-            key={week}
-            week={week}
-            isSelected={week === selectedWeek}
-            isOnCard
-            onSelect={onSelect}
-          />
+          <View key={week} style={styles.cell}>
+            <WeekChip week={week} isSelected={week === selectedWeek} isOnCard onSelect={onSelect} />
+          </View>
         ))}
       </View>
     </Card>
@@ -50,5 +46,6 @@ const styles = StyleSheet.create({
   card: { gap: spacing.sm, paddingTop: spacing.md },
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   title: { flex: 1 },
-  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.sm },
+  cell: { width: '20%', alignItems: 'center' },
 });

@@ -7,6 +7,7 @@ import { useAction } from '../../components/forms/useAction';
 import { Screen } from '../../components/layout/Screen';
 import { OverlayProvider } from '../../components/overlays/OverlayProvider';
 import { Illustration } from '../../components/surfaces/Illustration';
+import { AppText } from '../../components/text/AppText';
 import { Heading } from '../../components/text/Heading';
 import { Overline } from '../../components/text/Overline';
 import { useLock } from '../../hooks/account/useLock';
@@ -73,7 +74,14 @@ function LockContent() {
         />
       )}
       <View style={styles.footer}>
-        {practice && <UrgentCallButton practice={practice} variant="outlined" />}
+        {practice && (
+          <>
+            <AppText variant="captionStrong" color="textSecondary" align="center">
+              {t('care.home.urgent')}
+            </AppText>
+            <UrgentCallButton practice={practice} variant="outlined" />
+          </>
+        )}
         <SignOutButton variant="text" />
       </View>
     </Screen>

@@ -23,7 +23,7 @@ export function NotificationsRow() {
         title={t('settings.notifications.label')}
         description={t('settings.notifications.description')}
         value={isEnabled && permission === 'granted'}
-        isDisabled={isRunning}
+        isDisabled={isRunning || permission === 'denied'}
         onChange={(shouldEnable) => runAction(shouldEnable ? enablePush : disablePush)}
       />
       {permission === 'denied' && (
