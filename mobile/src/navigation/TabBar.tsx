@@ -8,7 +8,7 @@ import { AppText } from '../components/text/AppText';
 import { useHaptics } from '../hooks/device/useHaptics';
 import { TONES } from '../theme/colors';
 import { createThemedStyles } from '../theme/createThemedStyles';
-import { spacing } from '../theme/metrics';
+import { BAR_MAX_FONT_SCALE, spacing } from '../theme/metrics';
 import { useTheme } from '../theme/useTheme';
 
 const TABS = [
@@ -52,7 +52,12 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
             <View style={[styles.pill, { backgroundColor: pillColor }]}>
               <Icon name={icon} color={color} />
             </View>
-            <AppText variant="small" color={color} numberOfLines={1} maxFontSizeMultiplier={1.2}>
+            <AppText
+              variant="small"
+              color={color}
+              numberOfLines={1}
+              maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
+            >
               {t(labelKey)}
             </AppText>
           </Touchable>

@@ -1,4 +1,4 @@
-import type { ImageStyle, TextStyle, ViewStyle } from 'react-native';
+import { StyleSheet, type ImageStyle, type TextStyle, type ViewStyle } from 'react-native';
 
 import type { Colors } from './colors';
 import { useTheme } from './useTheme';
@@ -12,7 +12,7 @@ export function createThemedStyles<Styles extends StyleMap>(
   const stylesByPalette = new Map<Colors, Styles>();
 
   function getStyles(colors: Colors): Styles {
-    const styles = stylesByPalette.get(colors) ?? buildStyles(colors);
+    const styles = stylesByPalette.get(colors) ?? StyleSheet.create(buildStyles(colors));
     stylesByPalette.set(colors, styles);
     return styles;
   }

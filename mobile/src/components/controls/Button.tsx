@@ -2,6 +2,7 @@ import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'r
 
 import type { ColorName } from '../../theme/colors';
 import { CONTROL_HEIGHT, spacing, TOUCH_TARGET } from '../../theme/metrics';
+import { useIsCompactLayout } from '../../theme/useIsCompactLayout';
 import { useTheme } from '../../theme/useTheme';
 import { Icon, type IconName } from '../surfaces/Icon';
 import { AppText } from '../text/AppText';
@@ -34,6 +35,7 @@ export function Button({
   style,
 }: ButtonProps) {
   const { colors } = useTheme();
+  const isCompact = useIsCompactLayout();
   const foreground: ColorName = variant === 'filled' ? 'onPrimary' : tone;
   return (
     <Touchable
@@ -51,7 +53,7 @@ export function Button({
       ]}
     >
       {isBusy && <ActivityIndicator aria-hidden color={colors[foreground]} />}
-      {icon && !isBusy && <Icon name={icon} color={foreground} size={20} />}
+      {icon && !isBusy && !isCompact && <Icon name={icon} color={foreground} size={20} />}
       <AppText
         variant={size === 'small' ? 'captionStrong' : 'label'}
         color={foreground}

@@ -4,6 +4,7 @@ import { useHaptics } from '../../hooks/device/useHaptics';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { spacing, TOUCH_TARGET } from '../../theme/metrics';
 import { useIsCompactLayout } from '../../theme/useIsCompactLayout';
+import { useTheme } from '../../theme/useTheme';
 import { AppText } from '../text/AppText';
 import { Touchable } from './Touchable';
 
@@ -20,7 +21,9 @@ export function SegmentedControl<Value extends string>({
 }: SegmentedControlProps<Value>) {
   const styles = useStyles();
   const isCompact = useIsCompactLayout();
+  const { isDark } = useTheme();
   const { playSelection } = useHaptics();
+  const selectedColor = isDark ? 'onPrimary' : 'primary';
   return (
     <View role="tablist" style={[styles.track, !isCompact && styles.row]}>
       {options.map((option) => {
@@ -35,11 +38,15 @@ export function SegmentedControl<Value extends string>({
               playSelection();
               onChange(option.value);
             }}
-            style={[styles.segment, !isCompact && styles.rowSegment, isSelected && styles.selected]}
+            style={[
+              styles.segment,
+              !isCompact && styles.rowSegment,
+              isSelected && (isDark ? styles.selectedOnDark : styles.selected),
+            ]}
           >
             <AppText
               variant="captionStrong"
-              color={isSelected ? 'primary' : 'textSecondary'}
+              color={isSelected ? selectedColor : 'textSecondary'}
               align="center"
             >
               {option.label}
@@ -62,4 +69,6 @@ const useStyles = createThemedStyles((colors) => ({
   },
   rowSegment: { flex: 1 },
   selected: { backgroundColor: colors.surface },
+  // The dark surface is too close to the track to mark the selection.
+  selectedOnDark: { backgroundColor: colors.primary },
 }));

@@ -20,7 +20,7 @@ export function Skeleton({ children }: { children: ReactNode }) {
   const pulseStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
 
   useEffect(() => {
-    opacity.set(withRepeat(withTiming(0.5, { duration: 900 }), -1, true));
+    opacity.set(withRepeat(withTiming(0.6, { duration: 900 }), -1, true));
   }, [opacity]);
 
   return (
@@ -61,7 +61,7 @@ export function SkeletonRows({ rowCount }: { rowCount: number }) {
 
 const useStyles = createThemedStyles((colors) => ({
   group: { gap: spacing.md },
-  block: { backgroundColor: colors.neutralContainer, borderRadius: radius.field },
+  block: { backgroundColor: colors.border, borderRadius: radius.field },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   lines: { flex: 1, gap: spacing.sm },
 }));

@@ -86,7 +86,7 @@ export function TextField<Values extends FieldValues>({
           style={[
             styles.input,
             fontStyle,
-            isLeftToRight && styles.leftToRight,
+            isLeftToRight && { direction: 'ltr', writingDirection: 'ltr' },
             inputProps.multiline && styles.multiline,
             style,
           ]}
@@ -133,7 +133,7 @@ const useStyles = createThemedStyles((colors) => ({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
-  leftToRight: { direction: 'ltr', writingDirection: 'ltr' },
+
   multiline: { minHeight: 160, paddingVertical: spacing.md, textAlignVertical: 'top' },
   trailing: { paddingEnd: spacing.xs },
 }));

@@ -13,7 +13,7 @@ type CardProps = {
   tone?: Tone;
   style?: StyleProp<ViewStyle>;
 } & (
-  | { onPress: () => void; accessibilityLabel: string }
+  | { onPress?: () => void; accessibilityLabel: string }
   | { onPress?: undefined; accessibilityLabel?: undefined }
 );
 

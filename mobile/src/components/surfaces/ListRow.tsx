@@ -60,7 +60,8 @@ export function ListRow({
           </AppText>
         ) : null}
       </View>
-      {trailing ?? (onPress && <Icon name="chevron-forward" color="textSecondary" size={18} />)}
+      {trailing ??
+        (onPress && !isCompact && <Icon name="chevron-forward" color="textSecondary" size={18} />)}
     </>
   );
 

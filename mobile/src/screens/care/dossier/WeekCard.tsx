@@ -31,7 +31,7 @@ export function WeekCard({ dossier, onPress }: WeekCardProps) {
     .join(', ');
 
   return (
-    <Card {...(onPress ? { onPress, accessibilityLabel } : {})}>
+    <Card accessibilityLabel={accessibilityLabel} onPress={onPress}>
       <View style={styles.top}>
         <View style={styles.texts}>
           <Overline color="success">{trimesterText}</Overline>
@@ -47,7 +47,7 @@ export function WeekCard({ dossier, onPress }: WeekCardProps) {
         {!isCompact && (
           <Illustration
             source={ILLUSTRATIONS[`trimester${trimester}`]}
-            width={isNarrow ? 84 : 104}
+            width={isNarrow ? 88 : 112}
             style={styles.illustration}
           />
         )}
@@ -71,7 +71,7 @@ export function WeekCard({ dossier, onPress }: WeekCardProps) {
 const styles = StyleSheet.create({
   top: { flexDirection: 'row' },
   texts: { flex: 1, gap: 2, paddingBottom: spacing.md },
-  illustration: { alignSelf: 'flex-end', marginTop: -spacing.md, marginEnd: -spacing.xs },
+  illustration: { alignSelf: 'flex-end', marginTop: -spacing.lg, marginBottom: -6 },
   bottom: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, marginTop: spacing.sm },
   dates: {
     flex: 1,

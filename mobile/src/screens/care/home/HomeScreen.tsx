@@ -49,15 +49,14 @@ export function HomeScreen({ navigation }: CareScreenProps<'Home'>) {
         </Heading>
       </View>
       <SyncBanner />
-      {isInCare &&
-        notices.map((notice) => (
-          <AppointmentNotice
-            key={notice.appointment.id}
-            {...notice}
-            onView={() => openAppointment(notice.appointment.id)}
-            onDismiss={() => dismissNotice(notice)}
-          />
-        ))}
+      {notices.map((notice) => (
+        <AppointmentNotice
+          key={notice.appointment.id}
+          {...notice}
+          onView={() => openAppointment(notice.appointment.id)}
+          onDismiss={() => dismissNotice(notice)}
+        />
+      ))}
       {isInCare ? (
         <WeekCard dossier={dossier} onPress={openDossier} />
       ) : (
@@ -77,6 +76,7 @@ export function HomeScreen({ navigation }: CareScreenProps<'Home'>) {
             onPress={() => openAppointment(nextAppointment.id)}
           />
         )}
+        {isInCare && <PushExplanation />}
         <HomeTiles onOpen={(screenName) => navigation.navigate(screenName)} />
       </SyncedContent>
       <Button
@@ -86,7 +86,6 @@ export function HomeScreen({ navigation }: CareScreenProps<'Home'>) {
         label={t('care.home.urgent')}
         onPress={() => navigation.navigate('Urgent')}
       />
-      {isInCare && <PushExplanation />}
     </Screen>
   );
 }

@@ -3,10 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { SkeletonBlock } from '../../../components/feedback/Skeleton';
+import { Card } from '../../../components/surfaces/Card';
 import { useAppointments } from '../../../hooks/care/useAppointments';
 import { useDocuments } from '../../../hooks/care/useDocuments';
 import { useNewItems } from '../../../hooks/care/useNewItems';
 import { useScanStudies } from '../../../hooks/care/useScanStudies';
+import { spacing } from '../../../theme/metrics';
 import { useIsCompactLayout } from '../../../theme/useIsCompactLayout';
 import { HomeTile } from './HomeTile';
 
@@ -74,7 +76,11 @@ export function HomeTilesSkeleton() {
   return (
     <TileGrid>
       {Array.from({ length: 4 }, (_, index) => (
-        <SkeletonBlock key={index} height={114} />
+        <Card key={index} style={styles.skeletonTile}>
+          <SkeletonBlock width={38} height={38} />
+          <SkeletonBlock width="75%" height={16} />
+          <SkeletonBlock width="50%" height={12} />
+        </Card>
       ))}
     </TileGrid>
   );
@@ -95,4 +101,5 @@ const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: 10 },
   halfCell: { flexBasis: '40%', flexGrow: 1 },
   fullCell: { flexBasis: '100%' },
+  skeletonTile: { gap: spacing.sm },
 });

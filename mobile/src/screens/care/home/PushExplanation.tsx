@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../../components/controls/Button';
 import { useOverlays } from '../../../components/overlays/OverlayProvider';
@@ -12,12 +12,14 @@ import { usePushSettings } from '../../../hooks/account/usePushSettings';
 import { translateError } from '../../../i18n/errorMessages';
 import { ILLUSTRATIONS } from '../../../theme/illustrations';
 import { spacing } from '../../../theme/metrics';
+import { useIsCompactLayout } from '../../../theme/useIsCompactLayout';
 
 /** Explains notifications before the system asks for the permission, which it does only once. */
 export function PushExplanation() {
   const { t } = useTranslation();
   const { showToast } = useOverlays();
   const { shouldExplain, enablePush, dismissExplanation } = usePushSettings();
+  const isCompact = useIsCompactLayout();
   const [isBusy, setIsBusy] = useState(false);
   if (!shouldExplain) return null;
 
@@ -33,19 +35,39 @@ export function PushExplanation() {
 
   return (
     <Card style={styles.card}>
-      <Illustration source={ILLUSTRATIONS.notifications} width={110} style={styles.illustration} />
-      <Heading align="center">{t('care.home.pushTitle')}</Heading>
-      <AppText variant="caption" color="textSecondary" align="center" style={styles.message}>
-        {t('care.home.pushMessage')}
-      </AppText>
-      <Button label={t('care.home.pushAccept')} isBusy={isBusy} onPress={requestPermission} />
-      <Button variant="text" label={t('care.home.pushDecline')} onPress={dismissExplanation} />
+      <View style={styles.row}>
+        {!isCompact && <Illustration source={ILLUSTRATIONS.notifications} width={76} />}
+        <View style={styles.texts}>
+          <Heading variant="cardTitle">{t('care.home.pushTitle')}</Heading>
+          <AppText variant="caption" color="textSecondary">
+            {t('care.home.pushMessage')}
+          </AppText>
+        </View>
+      </View>
+      <View style={[styles.row, styles.actions]}>
+        <Button
+          size="small"
+          label={t('care.home.pushAccept')}
+          isBusy={isBusy}
+          onPress={requestPermission}
+          style={styles.action}
+        />
+        <Button
+          variant="text"
+          size="small"
+          label={t('care.home.pushDecline')}
+          onPress={dismissExplanation}
+          style={styles.action}
+        />
+      </View>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.xs, paddingBottom: spacing.sm },
-  illustration: { alignSelf: 'center' },
-  message: { marginBottom: spacing.sm },
+  card: { gap: spacing.md },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  texts: { flex: 1, gap: 2 },
+  actions: { flexWrap: 'wrap' },
+  action: { flexGrow: 1, maxWidth: '100%' },
 });

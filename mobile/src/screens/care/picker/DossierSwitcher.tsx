@@ -48,7 +48,7 @@ export function DossierSwitcher({ onEnterCode }: DossierSwitcherProps) {
               isSelected={dossier.id === activeId}
               onSelect={() => {
                 setIsOpen(false);
-                void selectDossier(dossier.id);
+                selectDossier(dossier.id);
               }}
             />
           ))}
@@ -75,6 +75,7 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
     maxWidth: '100%',
     minHeight: TOUCH_TARGET,
+    paddingVertical: spacing.md,
   },
   name: { flexShrink: 1 },
 });

@@ -27,7 +27,7 @@ export function PickerScreen({ navigation }: CareScreenProps<'Picker'>) {
     <SyncedListScreen
       overline={t('care.picker.overline')}
       title={t('care.picker.title')}
-      hasArt={dossiers.length > 0}
+
       items={dossiers}
       getKey={({ id }) => id}
       renderItem={(dossier) => (

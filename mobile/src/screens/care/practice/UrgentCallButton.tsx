@@ -10,6 +10,8 @@ interface UrgentCallButtonProps {
   variant?: 'filled' | 'outlined';
 }
 
+const NO_BREAK_SPACE = '\u00A0';
+
 /** Calls the urgent number, or the office number when the practice has none. */
 export function UrgentCallButton({ practice, variant }: UrgentCallButtonProps) {
   const { t } = useTranslation();
@@ -20,7 +22,9 @@ export function UrgentCallButton({ practice, variant }: UrgentCallButtonProps) {
       variant={variant}
       tone="danger"
       icon="call-outline"
-      label={t('care.urgent.call', { phone: isolateLeftToRight(phone) })}
+      label={t('care.urgent.call', {
+        phone: isolateLeftToRight(phone.replaceAll(' ', NO_BREAK_SPACE)),
+      })}
       accessibilityLabel={t('care.urgent.call', { phone })}
       onPress={() => callNumber(practice.urgentPhone ?? practice.phone)}
     />

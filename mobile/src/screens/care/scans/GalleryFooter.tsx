@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '../../../components/controls/IconButton';
 import { AppText } from '../../../components/text/AppText';
 import { useDateFormatter } from '../../../i18n/useDateFormatter';
-import { SCREEN_INSET, spacing } from '../../../theme/metrics';
+import { BAR_MAX_FONT_SCALE, SCREEN_INSET, spacing } from '../../../theme/metrics';
 
 interface GalleryFooterProps {
   study: Schema<'ClientScanStudy'>;
@@ -38,7 +38,13 @@ export function GalleryFooter({ study, index, onIndexChange }: GalleryFooterProp
             onPress={() => onIndexChange(index - 1)}
           />
         )}
-        <AppText variant="caption" color="textSecondary" align="center" style={styles.date}>
+        <AppText
+          variant="caption"
+          color="textSecondary"
+          align="center"
+          maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
+          style={styles.date}
+        >
           {formatDate(study.date)}
         </AppText>
         {hasPages && (

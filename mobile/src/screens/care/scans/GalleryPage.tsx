@@ -65,7 +65,7 @@ export function GalleryPage({
             position: pageIndex + 1,
             total: pageCount,
           })}
-          style={[StyleSheet.absoluteFill, zoomStyle]}
+          style={[styles.photo, zoomStyle]}
         >
           <Image
             source={{ uri }}
@@ -99,5 +99,6 @@ export function GalleryPage({
 
 const styles = StyleSheet.create({
   page: { ...StyleSheet.absoluteFill, justifyContent: 'center', overflow: 'hidden' },
+  photo: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
   failure: { alignItems: 'center', gap: spacing.md, padding: spacing.xxxl },
 });

@@ -39,7 +39,7 @@ export function StudyCard({ study, isNew, onPress }: StudyCardProps) {
     >
       {coverImage && (
         <View style={styles.mosaic}>
-          <View style={styles.cover}>
+          <View style={{ flex: Math.max(sideImages.length, 1) }}>
             <Thumbnail key={coverImage.id} image={coverImage} />
           </View>
           {sideImages.length > 0 && (
@@ -76,7 +76,7 @@ export function StudyCardSkeleton() {
 const styles = StyleSheet.create({
   card: { overflow: 'hidden', padding: 0 },
   mosaic: { flexDirection: 'row', gap: 2, height: MOSAIC_HEIGHT },
-  cover: { flex: 2 },
+
   side: { flex: 1, gap: 2 },
   row: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
   skeleton: { gap: spacing.sm },

@@ -35,6 +35,7 @@ interface GalleryGestureOptions {
 }
 
 const MAX_SCALE = 5;
+const MIN_ZOOMED_SCALE = 1.15;
 const DOUBLE_TAP_SCALE = 2.5;
 const MAX_OVERSCROLL_PAGES = 0.15;
 
@@ -68,6 +69,14 @@ export function useGalleryGestures({
     return { x: clamp(x, -limits.x, limits.x), y: clamp(y, -limits.y, limits.y) };
   }
 
+  function animateZoom(nextScale: number, focusX: number, focusY: number) {
+    'worklet';
+    const offset = getZoom(nextScale, focusX, focusY);
+    scale.set(withTiming(nextScale));
+    offsetX.set(withTiming(offset.x));
+    offsetY.set(withTiming(offset.y));
+  }
+
   const pinch = usePinchGesture({
     testID: 'gallery-pinch',
     onUpdate: ({ scaleChange, focalX, focalY }) => {
@@ -78,6 +87,11 @@ export function useGalleryGestures({
       offsetX.set(offset.x);
       offsetY.set(offset.y);
     },
+    onDeactivate: ({ focalX, focalY }) => {
+      'worklet';
+      // A zoom too small to notice would still block the swipe.
+      if (scale.get() < MIN_ZOOMED_SCALE) animateZoom(1, focalX, focalY);
+    },
   });
 
   const doubleTap = useTapGesture({
@@ -86,11 +100,7 @@ export function useGalleryGestures({
     maxDistance: 24,
     onActivate: ({ x, y }) => {
       'worklet';
-      const nextScale = scale.get() > 1 ? 1 : DOUBLE_TAP_SCALE;
-      const offset = getZoom(nextScale, x, y);
-      scale.set(withTiming(nextScale));
-      offsetX.set(withTiming(offset.x));
-      offsetY.set(withTiming(offset.y));
+      animateZoom(scale.get() > 1 ? 1 : DOUBLE_TAP_SCALE, x, y);
     },
   });
 

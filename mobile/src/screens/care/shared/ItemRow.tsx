@@ -22,7 +22,7 @@ export function ItemRow({ leading, children, style }: ItemRowProps) {
         {isCompact && leading ? <View style={styles.stackedLeading}>{leading}</View> : null}
         {children}
       </View>
-      <Icon name="chevron-forward" color="textSecondary" size={18} />
+      {!isCompact && <Icon name="chevron-forward" color="textSecondary" size={18} />}
     </View>
   );
 }

@@ -23,5 +23,5 @@ export function ItemTitle({ title, children }: ItemTitleProps) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.xs },
-  title: { flexGrow: 1, flexShrink: 1 },
+  title: { flexGrow: 1, flexShrink: 1, maxWidth: '100%' },
 });

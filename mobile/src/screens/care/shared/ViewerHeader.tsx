@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '../../../components/controls/IconButton';
 import { AppText } from '../../../components/text/AppText';
-import { spacing, TOUCH_TARGET } from '../../../theme/metrics';
+import { BAR_MAX_FONT_SCALE, spacing, TOUCH_TARGET } from '../../../theme/metrics';
 
 interface ViewerHeaderProps {
   title: string;
@@ -26,10 +26,21 @@ export function ViewerHeader({ title, subtitle, onClose, action }: ViewerHeaderP
         onPress={onClose}
       />
       <View style={styles.texts}>
-        <AppText role="heading" variant="label" align="center" numberOfLines={2}>
+        <AppText
+          role="heading"
+          variant="label"
+          align="center"
+          numberOfLines={2}
+          maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
+        >
           {title}
         </AppText>
-        <AppText variant="caption" color="textSecondary" align="center">
+        <AppText
+          variant="caption"
+          color="textSecondary"
+          align="center"
+          maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
+        >
           {subtitle}
         </AppText>
       </View>

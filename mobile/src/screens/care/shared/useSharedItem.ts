@@ -19,7 +19,7 @@ export function useSharedItem<Item extends { id: string }>(
   const shouldGoBack = isFocused && item === undefined;
 
   useEffect(() => {
-    void markSeen([itemId]);
+    markSeen([itemId]);
   }, [itemId, markSeen]);
 
   useEffect(() => {
