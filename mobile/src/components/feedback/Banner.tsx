@@ -58,5 +58,5 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
   },
   row: { flexDirection: 'row', gap: 10 },
-  message: { flex: 1 },
+  message: { flex: 1, minWidth: 0 },
 });

@@ -22,5 +22,5 @@ export function Footnote({ icon, children }: FootnoteProps) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.md, paddingVertical: spacing.xs },
-  text: { flex: 1 },
+  text: { flex: 1, minWidth: 0 },
 });

@@ -33,7 +33,6 @@ export function WelcomeScreen({ navigation }: RootScreenProps<'Welcome'>) {
           <Illustration
             source={ILLUSTRATIONS.welcome}
             contentFit="cover"
-            contentPosition="top"
             style={StyleSheet.absoluteFill}
           />
         </View>

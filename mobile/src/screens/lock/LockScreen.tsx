@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Button } from '../../components/controls/Button';
 import { useAction } from '../../components/forms/useAction';
@@ -15,6 +15,7 @@ import { useActiveDossier } from '../../hooks/care/useActiveDossier';
 import { useDossiers } from '../../hooks/care/useDossiers';
 import { ILLUSTRATIONS } from '../../theme/illustrations';
 import { spacing } from '../../theme/metrics';
+import { useIsCompactLayout } from '../../theme/useIsCompactLayout';
 import { UrgentCallButton } from '../care/practice/UrgentCallButton';
 import { SignOutButton } from '../settings/SignOutButton';
 import { UnlockForm } from './UnlockForm';
@@ -35,6 +36,9 @@ function LockContent() {
   const { dossiers } = useDossiers();
   const practice = (useActiveDossier() ?? dossiers[0])?.practice;
   const prompt = useUnlockPrompt();
+  const { width } = useWindowDimensions();
+  // With large text the picture would push the urgent number off the screen.
+  const isCompact = useIsCompactLayout();
   const { runAction } = useAction();
   const [isPasswordChosen, setIsPasswordChosen] = useState(false);
   const isPasswordShown = isPasswordChosen || biometricKind === null;
@@ -51,7 +55,12 @@ function LockContent() {
   return (
     <Screen>
       <View style={styles.intro}>
-        <Illustration source={ILLUSTRATIONS.locked} width={isPasswordShown ? 150 : 220} />
+        {!isCompact && (
+          <Illustration
+            source={ILLUSTRATIONS.locked}
+            width={width * (isPasswordShown ? 0.38 : 0.55)}
+          />
+        )}
         <Overline align="center">{t('auth.lock.overline')}</Overline>
         <Heading variant="title" align="center">
           {t('auth.lock.title')}
