@@ -1,4 +1,3 @@
-/* eslint-disable @typescript-eslint/no-require-imports -- `require` evaluates a locale on first use; `import` would evaluate all ten at launch. */
 import type { Language } from '@kiem/common/languages';
 import type { Locale } from 'date-fns';
 import type { ResourceKey } from 'i18next';
@@ -15,6 +14,7 @@ interface LocaleModule {
   dateFormats: DateFormats;
 }
 
+// `require` evaluates a locale on first use; `import` would evaluate all ten at launch.
 const LOCALE_LOADERS: Record<Language, () => LocaleModule> = {
   nl: () => require<LocaleModule>('./locales/nl'),
   en: () => require<LocaleModule>('./locales/en'),

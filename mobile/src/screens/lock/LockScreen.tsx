@@ -1,3 +1,4 @@
+import { StatusBar } from 'expo-status-bar';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -16,6 +17,7 @@ import { useDossiers } from '../../hooks/care/useDossiers';
 import { ILLUSTRATIONS } from '../../theme/illustrations';
 import { spacing } from '../../theme/metrics';
 import { useIsCompactLayout } from '../../theme/useIsCompactLayout';
+import { useTheme } from '../../theme/useTheme';
 import { UrgentCallButton } from '../care/practice/UrgentCallButton';
 import { SignOutButton } from '../settings/SignOutButton';
 import { UnlockForm } from './UnlockForm';
@@ -23,8 +25,11 @@ import { useUnlockPrompt } from './useUnlockPrompt';
 
 /** Has its own OverlayProvider, because the navigator's sheets and toasts are under the lock. */
 export function LockScreen() {
+  const { isDark } = useTheme();
   return (
     <OverlayProvider>
+      {/* Overrides the light status bar of a gallery under the lock. */}
+      <StatusBar style={isDark ? 'light' : 'dark'} />
       <LockContent />
     </OverlayProvider>
   );

@@ -57,6 +57,7 @@ function DocumentViewer({ document, onClose }: DocumentViewerProps) {
         onClose={onClose}
       />
       {isShown ? (
+        // eslint-disable-next-line react-hooks/static-components -- PdfView is a gateway, the same on every render.
         <PdfView
           uri={uri}
           accessibilityLabel={title}

@@ -1,4 +1,5 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { act, screen, userEvent } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import {
   buildPractice,
@@ -8,6 +9,7 @@ import {
 import { createMemoryApi } from '../../../../dev/memoryApi/createMemoryApi';
 import { createClientFixture, pullToRefresh, renderApp } from '../../../../dev/testing/renderApp';
 import { pressButtons, receivePush } from '../../../../dev/testing/interactions';
+import { LOCK_TIMEOUT_MS } from '../../../services/account/lock';
 
 async function renderHome(dossierFields: object) {
   const api = createMemoryApi();
@@ -68,6 +70,20 @@ test('a moved appointment is pointed out with its new time in Amsterdam', async 
   await renderApp(fixture);
 
   expect(await screen.findByText('Checkup has moved to 2 July at 00:30.')).toBeOnTheScreen();
+});
+
+test('a notice that arrives under the lock is not read aloud', async () => {
+  const { api, account, dossier } = createClientFixture();
+  const { phone } = await renderApp({ api, account });
+  await screen.findByRole('button', { name: /^Appointments/ });
+  await act(() => phone.spendTimeInBackground(LOCK_TIMEOUT_MS));
+  const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibility').mockClear();
+
+  api.addAppointment(dossier, { status: 'cancelled' });
+  await receivePush(phone);
+  await screen.findByText(/has been cancelled/, { includeHiddenElements: true });
+
+  expect(announce).not.toHaveBeenCalled();
 });
 
 test('a scan is new until it has been opened', async () => {
