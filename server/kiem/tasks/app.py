@@ -4,12 +4,10 @@ Each task is idempotent and periodic, so one that is lost with its worker needs 
 """
 
 import asyncio
-import logging
 from collections.abc import Awaitable, Callable
 from functools import cache
 
-import structlog
-from celery import Celery, signals
+from celery import Celery
 from celery.schedules import crontab
 
 from kiem.clock import PRACTICE_TIME_ZONE, get_now
@@ -19,12 +17,11 @@ from kiem.services.accounts.cleanup import delete_expired_rows
 from kiem.services.media.orphans import delete_orphaned_files
 from kiem.services.messages.delivery import delete_finished_messages, deliver_due_messages
 from kiem.services.messages.push import queue_reminders
+from kiem.tasks.logs import configure_worker_logging
 
 Job = Callable[[Context], Awaitable[object]]
 
 DELIVERY_INTERVAL_SECONDS = 10
-
-logger = structlog.get_logger()
 
 
 async def queue_current_reminders(context: Context) -> None:
@@ -47,8 +44,6 @@ def create_celery_app(broker_url: str, create_resources: Callable[[], Resources]
         task_ignore_result=True,
         worker_prefetch_multiplier=1,
         worker_enable_remote_control=False,
-        worker_hijack_root_logger=False,
-        worker_redirect_stdouts=False,
         broker_connection_max_retries=None,
         beat_scheduler="celery.beat:Scheduler",
         beat_schedule={
@@ -70,16 +65,10 @@ def create_celery_app(broker_url: str, create_resources: Callable[[], Resources]
 
     for name, (job, _) in SCHEDULED_JOBS.items():
         register_task(name, job)
-    # Celery's own failure log quotes the exception's message, which can hold personal data.
-    logging.getLogger("celery.app.trace").disabled = True
-    signals.task_failure.connect(_log_task_failure)
+    configure_worker_logging()
     return app
 
 
 async def _run_job(resources: Resources, job: Job) -> None:
     async with open_context(resources) as context:
         await job(context)
-
-
-def _log_task_failure(sender: object, **_: object) -> None:
-    logger.exception("task_failed", task=getattr(sender, "name", None))
