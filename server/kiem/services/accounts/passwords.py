@@ -8,8 +8,8 @@ from concurrent.futures import ThreadPoolExecutor
 from pwdlib import PasswordHash
 from pwdlib.hashers.argon2 import Argon2Hasher
 
-# Bounds the cores and memory that sign-ins take from other requests, per worker process.
-HASHING_THREAD_COUNT = 2
+# Per worker process. It bounds the rate of sign-ins, and so what they take from other requests.
+HASHING_THREAD_COUNT = 1
 
 # OWASP's recommended Argon2id parameters. One lane keeps a hash on one core.
 _hasher = PasswordHash([Argon2Hasher(time_cost=2, memory_cost=19 * 1024, parallelism=1)])
