@@ -41,6 +41,15 @@ test('the lock covers an open sheet, and unlocking returns to it', async () => {
   expect(await screen.findByText('Share this photo?')).toBeOnTheScreen();
 });
 
+test('a hardware keyboard cannot press a button under the lock', async () => {
+  const { phone } = await renderHome();
+
+  await act(() => phone.spendTimeInBackground(LOCK_TIMEOUT_MS));
+
+  const hiddenTile = screen.getByRole('button', { name: /^Scans/, includeHiddenElements: true });
+  expect(hiddenTile).toBeDisabled();
+});
+
 test('an invite link opens under the lock', async () => {
   const { api, phone } = await renderHome();
   api.addInvite('ABCD2345', api.addDossier(null));

@@ -2,7 +2,7 @@ import { useEffect, type ReactNode } from 'react';
 import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { AnnouncementsMutedContext } from './components/feedback/useAnnouncement';
+import { BehindLockContext } from './hooks/device/useIsBehindLock';
 import { useServices } from './hooks/useServices';
 import { LockScreen } from './screens/lock/LockScreen';
 
@@ -31,7 +31,7 @@ export function LockGate({ children }: { children: ReactNode }) {
         collapsable={false}
         style={[styles.content, isLocked && styles.hidden]}
       >
-        <AnnouncementsMutedContext value={isLocked}>{children}</AnnouncementsMutedContext>
+        <BehindLockContext value={isLocked}>{children}</BehindLockContext>
       </View>
       {isLocked && (
         <View style={StyleSheet.absoluteFill}>

@@ -104,7 +104,8 @@ export function createInviteRoutes(state: ApiState): Routes {
         const dateOfBirth = input.dateOfBirth ? 'date_of_birth_mismatch' : 'required';
         throw new ErrorReply(422, 'validation_failed', { dateOfBirth });
       }
-      if (session && invite.email && invite.email !== session.account.user.email) {
+      const invitedAccount = findAccount(state, invite.email);
+      if (session && invitedAccount && invitedAccount !== session.account) {
         throw new ErrorReply(403, 'invite_for_other_account');
       }
       const email = invite.email ?? input.email ?? '';

@@ -1,3 +1,7 @@
+// Importing the worker makes PDF.js run it on the main thread.
+import 'pdfjs-dist/legacy/build/pdf.worker.mjs';
+
+import { getDocument } from 'pdfjs-dist/legacy/build/pdf.mjs';
 import { useEffect, useEffectEvent, useRef, type UIEvent } from 'react';
 import { View } from 'react-native';
 
@@ -6,11 +10,6 @@ import type { PdfViewProps } from '../../src/gateways/Gateways';
 const RENDER_SCALE = 2;
 
 async function renderPages(uri: string): Promise<HTMLCanvasElement[]> {
-  // Importing the worker makes PDF.js run it on the main thread.
-  const [{ getDocument }] = await Promise.all([
-    import('pdfjs-dist/legacy/build/pdf.mjs'),
-    import('pdfjs-dist/legacy/build/pdf.worker.mjs'),
-  ]);
   const pdf = await getDocument({ url: uri }).promise;
   const canvases = [];
   for (let pageNumber = 1; pageNumber <= pdf.numPages; pageNumber++) {

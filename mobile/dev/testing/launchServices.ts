@@ -16,8 +16,8 @@ export function flushPromises(): Promise<void> {
   return new Promise((resolve) => jest.requireActual('node:timers').setImmediate(resolve));
 }
 
-export function createDeferred() {
-  return Promise.withResolvers<void>();
+export function createDeferred(): { promise: Promise<void>; resolve: () => void } {
+  return Promise.withResolvers();
 }
 
 /** Starts the app's services, without screens, on `phone`. Its previous process ends first. */

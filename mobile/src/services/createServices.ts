@@ -38,7 +38,8 @@ export function createServices(
 
   const session = createSessionService(gateways, sessionStore, {
     async restoreUserData() {
-      await Promise.all([persistence.restoreStores(), lock.restoreLock()]);
+      await lock.restoreLock();
+      await persistence.restoreStores();
       media.evictUnsharedFiles();
       files.exports.erase();
     },

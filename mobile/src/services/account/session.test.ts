@@ -131,6 +131,17 @@ describe('erasure', () => {
   });
 });
 
+test('a cache that cannot be restored keeps the session, and the sync refills it', async () => {
+  const reportError = jest.spyOn(console, 'error').mockImplementation();
+  const { dossier, phone } = await launchSignedIn();
+  await phone.gateways.cache.updateRecords({ overview: '{' });
+
+  const { careStore } = await launchServices(phone);
+
+  expect(careStore.getState().selectedDossierId).toBe(dossier.id);
+  reportError.mockRestore();
+});
+
 test('with a second step, only the code starts the session', async () => {
   const { account, services } = await launchSignedIn();
   await services.account.actions.signOut();

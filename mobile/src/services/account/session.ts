@@ -64,11 +64,14 @@ export function createSessionService(
         await handlers.eraseUserData();
         return;
       }
-      await handlers.restoreUserData();
+      // The first sync replaces whatever could not be restored.
+      await handlers.restoreUserData().catch(reportUnexpectedError);
       openClient(tokens);
     },
 
     async startSession(tokens: Tokens): Promise<void> {
+      // In case the previous user's erasure failed.
+      await handlers.eraseUserData();
       await savedTokens.save(tokens);
       openClient(tokens);
     },
