@@ -7,17 +7,21 @@ import {
 } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
+import { useIsBehindLock } from '../../hooks/device/useIsBehindLock';
+
 interface TouchableProps extends Omit<PressableProps, 'style'> {
   accessibilityLabel: string;
   style?: StyleProp<ViewStyle>;
 }
 
 /** The base of every control: a labelled button that shows that it is pressed. */
-export function Touchable({ style, role = 'button', ...pressableProps }: TouchableProps) {
+export function Touchable({ style, role = 'button', disabled, ...pressableProps }: TouchableProps) {
   const isMotionReduced = useReducedMotion();
+  const isBehindLock = useIsBehindLock();
   return (
     <Pressable
       role={role}
+      disabled={isBehindLock || disabled}
       style={({ pressed }) => [
         style,
         pressed && styles.dimmed,

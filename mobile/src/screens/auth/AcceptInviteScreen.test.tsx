@@ -151,8 +151,9 @@ describe('an existing account', () => {
     expect(api.state.invites.has(CODE)).toBe(true);
   });
 
-  it('is told when the invite is for another address', async () => {
+  it('is told when the invite is for another account', async () => {
     const api = createInviteApi();
+    api.addAccount(EMAIL);
     await renderApp({ api, account: api.addAccount('elif@example.org'), initialUrl: INVITE_URL });
 
     await pressButton('Add to my account');
