@@ -25,8 +25,8 @@ function createAccessLogQuery(path: string, filters?: AccessLogFilters) {
     initialPageParam: '',
     getNextPageParam: (page) => page.nextCursor,
     select: ({ pages }) => pages.flatMap((page) => page.items),
-    // Reading the log adds an entry to it, so it loads once for each visit.
-    staleTime: 'static',
+    // Reading the log adds an entry to it, so it reloads only for a new visit or after a write.
+    staleTime: Infinity,
     gcTime: 0,
   });
 }

@@ -105,6 +105,15 @@ test.describe('a dossier with two documents', () => {
     await expectAccessible(page);
   });
 
+  test('closes the preview with Escape', async ({ page }) => {
+    await page.getByRole('button', { name: 'View Letter' }).press('Enter');
+    await expect(page.getByRole('dialog').getByTitle('Letter')).toBeVisible();
+
+    await page.keyboard.press('Escape');
+
+    await expect(page.getByRole('button', { name: 'View Letter' })).toBeFocused();
+  });
+
   test('downloads a PDF under its title', async ({ page }) => {
     await page.getByRole('button', { name: 'View Letter' }).click();
 

@@ -63,7 +63,8 @@ test.describe('a dossier without scans', () => {
 test.describe('the upload dialog', () => {
   test.beforeEach(async ({ page, practice, openAsMidwife }) => {
     await addScanStudy(practice, dossier, []);
-    await openAsMidwife(`clients/${dossier.id}/scans`);
+    await openAsMidwife(`clients/${dossier.id}`);
+    await page.getByRole('link', { name: 'Scans 1' }).click();
     await page.getByRole('button', { name: 'Add images' }).click();
     await expect(getUploadDialog(page)).toBeVisible();
   });
@@ -127,6 +128,21 @@ test.describe('the upload dialog', () => {
     await page.getByRole('alertdialog').getByRole('button', { name: 'Stop uploading' }).click();
 
     await expect(page.getByRole('group', { name: /^20-week scan/ })).toContainText('0 images');
+  });
+
+  test('aborts an upload when staff leave the page', async ({ page }) => {
+    await page.route('**/images', () => {});
+    await chooseFiles(getUploadDialog(page), [await createImage('a.jpg')]);
+    await expect(page.getByRole('progressbar')).toBeVisible();
+    await page.evaluate(() => history.back());
+    const failureEvent = page.waitForEvent(
+      'requestfailed',
+      (request) => request.method() === 'POST',
+    );
+
+    await page.getByRole('button', { name: 'Discard' }).click();
+
+    expect((await failureEvent).url()).toMatch(/\/images$/);
   });
 
   test('continues after signing in again when the session had ended', async ({

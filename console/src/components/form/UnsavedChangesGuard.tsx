@@ -6,15 +6,28 @@ function requestUnloadConfirmation(event: BeforeUnloadEvent): void {
   event.preventDefault();
 }
 
+interface UnsavedChangesGuardProps {
+  isSaving?: boolean;
+  onDiscard?: () => void;
+}
+
 /**
  * While mounted, asks before leaving the page, and an ending session locks the page instead of
  * discarding it. With `isSaving`, the navigation that follows a successful save is let through.
  */
-export function UnsavedChangesGuard({ isSaving = false }: { isSaving?: boolean }) {
+export function UnsavedChangesGuard({ isSaving = false, onDiscard }: UnsavedChangesGuardProps) {
   const blocker = useBlocker(!isSaving);
   useBeforeUnload(requestUnloadConfirmation);
   useUnsavedChangesRegistration();
 
   if (blocker.state !== 'blocked') return null;
-  return <DiscardDialog onDiscard={blocker.proceed} onClose={blocker.reset} />;
+  return (
+    <DiscardDialog
+      onDiscard={() => {
+        blocker.proceed();
+        onDiscard?.();
+      }}
+      onClose={blocker.reset}
+    />
+  );
 }

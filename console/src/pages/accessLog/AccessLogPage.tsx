@@ -68,7 +68,7 @@ export function AccessLogPage() {
   const { practiceId } = useMembership();
   const date = useToday();
   const [actorId, setActorId] = useState<string>();
-  const [dossier, setDossier] = useState<Schema<'DossierSummary'> | null>(null);
+  const [dossier, setDossier] = useState<Schema<'DossierReference'>>();
   const [from, setFrom] = useState<string>();
   const [to, setTo] = useState<string>();
   const filters: AccessLogFilters = { actorId, dossierId: dossier?.id, from, to };

@@ -57,7 +57,7 @@ function EntryRow({ entry, showsClient }: EntryRowProps) {
       <Cell>
         <div className="flex flex-wrap items-center gap-x-2 gap-y-1">
           {entry.outcome === 'denied' ? (
-            <Badge tone="danger">{t('denied')}</Badge>
+            <Badge tone="danger">{t('denied', { attempt: t(`attempts.${entry.action}`) })}</Badge>
           ) : (
             <Badge tone={ACTION_TONES[entry.action]}>{t(`actions.${entry.action}`)}</Badge>
           )}

@@ -25,23 +25,26 @@ export function DocumentPreviewDialog({ document, onClose }: DocumentPreviewDial
       description={`${formatClientName(dossier)} · ${t('documents.pageCount', { count: document.pageCount })}`}
       onClose={onClose}
     >
-      <div className="grid h-[70dvh] min-h-0 items-center bg-neutral-container">
-        <QueryContent
-          query={linkQuery}
-          skeleton={<div className="size-full animate-pulse bg-surface" />}
-        >
-          {({ url }) => (
-            <iframe
-              src={`${url}#navpanes=0&view=FitH`}
-              title={document.title}
-              className="size-full"
-            />
-          )}
-        </QueryContent>
+      {/* The footer is first in the DOM: with the initial focus in the frame, Escape would not close. */}
+      <div className="flex min-h-0 flex-col-reverse">
+        <DialogFooter>
+          <DownloadButton mediaKey={document.storageKey} label={t('documents.download')} />
+        </DialogFooter>
+        <div className="grid h-[70dvh] min-h-0 items-center bg-neutral-container">
+          <QueryContent
+            query={linkQuery}
+            skeleton={<div className="size-full animate-pulse bg-surface" />}
+          >
+            {({ url }) => (
+              <iframe
+                src={`${url}#navpanes=0&view=FitH`}
+                title={document.title}
+                className="size-full"
+              />
+            )}
+          </QueryContent>
+        </div>
       </div>
-      <DialogFooter>
-        <DownloadButton mediaKey={document.storageKey} label={t('documents.download')} />
-      </DialogFooter>
     </Dialog>
   );
 }

@@ -57,7 +57,7 @@ export function UploadDialog({ fileType, queue, onClose, ...dialogProps }: Uploa
           {t(isUploading ? 'upload.stop.action' : 'upload.done')}
         </Button>
       </DialogFooter>
-      {isUploading && <UnsavedChangesGuard />}
+      {isUploading && <UnsavedChangesGuard onDiscard={closeDialog} />}
       {isConfirmingStop && (
         <ConfirmDialog
           title={t('upload.stop.title')}

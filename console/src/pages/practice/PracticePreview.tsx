@@ -29,25 +29,32 @@ export function PracticePreview({ values }: { values: PracticeFormValues }) {
   const { t } = useTranslation('practice');
   const address = `${values.street}\n${values.postcode} ${values.city}`;
   return (
-    <Card title={t('profile.preview')}>
-      <div className="space-y-3.5 rounded-field bg-background p-4 wrap-anywhere">
-        <p className="text-heading text-primary">{values.name}</p>
-        <ContactLine
-          icon={Siren}
-          tone="danger"
-          label={t('profile.urgentPhone')}
-          value={values.urgentPhone}
-        />
-        <ContactLine icon={MapPin} tone="primary" label={t('profile.address')} value={address} />
-        <ContactLine icon={Phone} tone="success" label={t('profile.phone')} value={values.phone} />
-        <ContactLine icon={Mail} tone="accent" label={t('email')} value={values.email} />
-        {values.whenToCall && (
-          <div className="border-t pt-3">
-            <p className="text-xs text-muted">{t('profile.whenToCall')}</p>
-            <p className="whitespace-pre-line">{values.whenToCall}</p>
-          </div>
-        )}
-      </div>
-    </Card>
+    <div className="sticky top-6">
+      <Card title={t('profile.preview')}>
+        <div className="space-y-3.5 rounded-field bg-background p-4 wrap-anywhere">
+          <p className="text-heading text-primary">{values.name}</p>
+          <ContactLine
+            icon={Siren}
+            tone="danger"
+            label={t('profile.urgentPhone')}
+            value={values.urgentPhone}
+          />
+          <ContactLine icon={MapPin} tone="primary" label={t('profile.address')} value={address} />
+          <ContactLine
+            icon={Phone}
+            tone="success"
+            label={t('profile.phone')}
+            value={values.phone}
+          />
+          <ContactLine icon={Mail} tone="accent" label={t('email')} value={values.email} />
+          {values.whenToCall && (
+            <div className="border-t pt-3">
+              <p className="text-xs text-muted">{t('profile.whenToCall')}</p>
+              <p className="whitespace-pre-line">{values.whenToCall}</p>
+            </div>
+          )}
+        </div>
+      </Card>
+    </div>
   );
 }

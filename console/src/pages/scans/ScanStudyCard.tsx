@@ -104,6 +104,7 @@ export function ScanStudyCard({ study, selection, onAddImages }: ScanStudyCardPr
   return (
     <div
       {...getRootProps({ role: 'group', 'aria-label': name })}
+      data-drop-target
       className={clsx('card space-y-3 p-4', isDragActive && 'ring-2 ring-primary')}
     >
       <div className="flex items-center gap-3">

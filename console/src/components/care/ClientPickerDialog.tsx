@@ -2,13 +2,14 @@ import type { Schema } from '@kiem/common/api';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { getDossierListQuery } from '@/api/dossiers';
+import { getDossierListQuery, type DossierListParams } from '@/api/dossiers';
 import { QueryContent } from '@/components/layout/QueryContent';
 import { Avatar } from '@/components/ui/Avatar';
 import { Badge } from '@/components/ui/Badge';
 import { Dialog, DialogBody } from '@/components/ui/Dialog';
 import { SearchInput } from '@/components/ui/SearchInput';
 import { formatClientName, formatGestationalAge } from '@/formatting/care';
+import { formatDate } from '@/formatting/dates';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { useToday } from '@/hooks/useToday';
 import { useMembership } from '@/session/contexts';
@@ -16,19 +17,21 @@ import { useMembership } from '@/session/contexts';
 const RESULT_COUNT = 6;
 
 interface ClientPickerDialogProps {
+  title: string;
+  filter: DossierListParams['filter'];
   onPick: (dossier: Schema<'DossierReference'>) => void;
   onClose: () => void;
 }
 
-export function ClientPickerDialog({ onPick, onClose }: ClientPickerDialogProps) {
-  const { t } = useTranslation(['agenda', 'clients']);
+export function ClientPickerDialog({ title, filter, onPick, onClose }: ClientPickerDialogProps) {
+  const { t } = useTranslation('clients');
   const { practiceId } = useMembership();
   const today = useToday();
   const [searchText, setSearchText] = useState('');
   const listQuery = useQuery({
     ...getDossierListQuery(practiceId, {
       search: useDebouncedValue(searchText.trim()),
-      filter: 'in_care',
+      filter,
       sort: 'name',
       order: 'asc',
       page: 1,
@@ -38,9 +41,9 @@ export function ClientPickerDialog({ onPick, onClose }: ClientPickerDialogProps)
   });
 
   return (
-    <Dialog size="small" title={t('picker.title')} onClose={onClose}>
+    <Dialog size="small" title={title} onClose={onClose}>
       <DialogBody>
-        <SearchInput label={t('clients:search')} value={searchText} onChange={setSearchText} />
+        <SearchInput label={t('search')} value={searchText} onChange={setSearchText} />
         <div className="min-h-92">
           <QueryContent query={listQuery}>
             {({ items, total }) => (
@@ -62,7 +65,13 @@ export function ClientPickerDialog({ onPick, onClose }: ClientPickerDialogProps)
                             {dossier.email ?? dossier.phoneDisplay}
                           </span>
                         </span>
-                        <Badge tone="accent">{formatGestationalAge(dossier.dueDate, today)}</Badge>
+                        {dossier.archivedAt ? (
+                          <Badge tone="neutral">{formatDate(dossier.dueDate, 'medium')}</Badge>
+                        ) : (
+                          <Badge tone="accent">
+                            {formatGestationalAge(dossier.dueDate, today)}
+                          </Badge>
+                        )}
                       </button>
                     </li>
                   ))}
