@@ -33,6 +33,7 @@ export function WelcomeScreen({ navigation }: RootScreenProps<'Welcome'>) {
           <Illustration
             source={ILLUSTRATIONS.welcome}
             contentFit="cover"
+            contentPosition={{ top: '25%' }}
             style={StyleSheet.absoluteFill}
           />
         </View>
