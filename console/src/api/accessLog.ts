@@ -1,10 +1,18 @@
 import type { Schema } from '@kiem/common/api';
 import type { CalendarDate } from '@kiem/common/dates';
-import { infiniteQueryOptions } from '@tanstack/react-query';
-import { api } from './client';
-import { downloadFile } from './downloads';
-import { getDossierPath, getPracticePath, type DossierKey } from './paths';
+import { infiniteQueryOptions, type QueryKey } from '@tanstack/react-query';
+import { api, getBody } from './client';
+import { DOWNLOAD_OPTIONS, saveBlob } from './downloads';
+import {
+  DOSSIER_PATH,
+  getDossierIds,
+  getPracticeIds,
+  PRACTICE_PATH,
+  type DossierKey,
+} from './paths';
 import { createApiQuery } from './queryClient';
+
+const ACCESS_LOG_PATH = `${PRACTICE_PATH}/access-log` as const;
 
 export type AccessLogQuery = ReturnType<typeof createAccessLogQuery>;
 
@@ -15,13 +23,16 @@ export interface AccessLogFilters {
   to?: CalendarDate;
 }
 
-function createAccessLogQuery(path: string, filters?: AccessLogFilters) {
+function createAccessLogQuery(
+  queryKey: QueryKey,
+  requestPage: (
+    cursor: string | undefined,
+    signal: AbortSignal,
+  ) => Promise<{ data?: Schema<'AuditPage'> }>,
+) {
   return infiniteQueryOptions({
-    queryKey: [path, filters],
-    queryFn: async ({ pageParam, signal }) => {
-      const params = { ...filters, cursor: pageParam || undefined };
-      return (await api.get<Schema<'AuditPage'>>(path, { params, signal })).data;
-    },
+    queryKey,
+    queryFn: ({ pageParam, signal }) => getBody(requestPage(pageParam || undefined, signal)),
     initialPageParam: '',
     getNextPageParam: (page) => page.nextCursor,
     select: ({ pages }) => pages.flatMap((page) => page.items),
@@ -32,21 +43,38 @@ function createAccessLogQuery(path: string, filters?: AccessLogFilters) {
 }
 
 export function getPracticeAccessLogQuery(practiceId: string, filters: AccessLogFilters) {
-  return createAccessLogQuery(`${getPracticePath(practiceId)}/access-log`, filters);
+  const path = getPracticeIds(practiceId);
+  return createAccessLogQuery(['accessLog', path, filters], (cursor, signal) =>
+    api.GET(ACCESS_LOG_PATH, { params: { path, query: { ...filters, cursor } }, signal }),
+  );
 }
 
 export function getDossierAccessLogQuery(key: DossierKey) {
-  return createAccessLogQuery(`${getDossierPath(key)}/access-log`);
+  const path = getDossierIds(key);
+  return createAccessLogQuery(['dossierAccessLog', path], (cursor, signal) =>
+    api.GET(`${DOSSIER_PATH}/access-log`, { params: { path, query: { cursor } }, signal }),
+  );
 }
 
 export function getAccessLogActorsQuery(practiceId: string) {
-  return createApiQuery<Schema<'AuditActor'>[]>(`${getPracticePath(practiceId)}/access-log/actors`);
+  const params = { path: getPracticeIds(practiceId) };
+  return createApiQuery(['accessLogActors', params], (signal) =>
+    api.GET(`${ACCESS_LOG_PATH}/actors`, { params, signal }),
+  );
 }
 
-export function exportAccessLog(practiceId: string, filters: AccessLogFilters, fileName: string) {
-  return downloadFile(`${getPracticePath(practiceId)}/access-log/export`, fileName, filters);
+export async function exportAccessLog(
+  practiceId: string,
+  filters: AccessLogFilters,
+  fileName: string,
+) {
+  const params = { path: getPracticeIds(practiceId), query: filters };
+  const result = api.GET(`${ACCESS_LOG_PATH}/export`, { params, ...DOWNLOAD_OPTIONS });
+  saveBlob(await getBody(result), fileName);
 }
 
-export function exportDossier(key: DossierKey, fileName: string) {
-  return downloadFile(`${getDossierPath(key)}/export`, fileName);
+export async function exportDossier(key: DossierKey, fileName: string) {
+  const params = { path: getDossierIds(key) };
+  const result = api.GET(`${DOSSIER_PATH}/export`, { params, ...DOWNLOAD_OPTIONS });
+  saveBlob(await getBody(result), fileName);
 }

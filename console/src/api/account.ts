@@ -1,51 +1,50 @@
 import type { Schema } from '@kiem/common/api';
 import { queryOptions } from '@tanstack/react-query';
-import { api, publicApi } from './client';
+import { api, getBody, publicApi } from './client';
 import { createApiQuery } from './queryClient';
 
 export type LoginResponse = Schema<'LoginResponse'>;
 export type Challenge = Schema<'SecondFactorChallenge'>;
 
-export async function verifySecondFactor({ challengeToken }: Challenge, code: string) {
-  return (await publicApi.post<LoginResponse>('/auth/second-factor', { challengeToken, code }))
-    .data;
+export function verifySecondFactor({ challengeToken }: Challenge, code: string) {
+  return getBody(publicApi.POST('/auth/second-factor', { body: { challengeToken, code } }));
 }
 
-export async function resendSignInCode({ challengeToken }: Challenge, channel: 'email' | 'sms') {
+export function resendSignInCode({ challengeToken }: Challenge, channel: 'email' | 'sms') {
   const body = { challengeToken, channel };
-  return (await publicApi.post<Challenge>('/auth/second-factor/resend', body)).data;
+  return getBody(publicApi.POST('/auth/second-factor/resend', { body }));
 }
 
 export function getStaffInviteQuery(token: string) {
-  const path = '/staff-invites/preview';
   return queryOptions({
-    queryKey: [path, token],
-    queryFn: async () => (await publicApi.post<Schema<'StaffInvitePreview'>>(path, { token })).data,
+    ...createApiQuery(['staffInvite', token], (signal) =>
+      publicApi.POST('/staff-invites/preview', { body: { token }, signal }),
+    ),
     // Accepting spends the token, and a refetch would then fail during the second sign-in step.
     staleTime: 'static',
   });
 }
 
-export async function acceptStaffInviteAsNewUser(body: Schema<'AcceptStaffInviteRequest'>) {
-  return (await publicApi.post<LoginResponse>('/staff-invites/accept', body)).data;
+export function acceptStaffInviteAsNewUser(body: Schema<'AcceptStaffInviteRequest'>) {
+  return getBody(publicApi.POST('/staff-invites/accept', { body }));
 }
 
-export async function acceptStaffInviteAsCurrentUser(token: string, name: string) {
-  return (await api.post<LoginResponse>('/staff-invites/accept', { token, name })).data;
+export function acceptStaffInviteAsCurrentUser(token: string, name: string) {
+  return getBody(api.POST('/staff-invites/accept', { body: { token, name } }));
 }
 
 export function getAppLinksQuery() {
-  return createApiQuery<Schema<'AppLinks'>>('/app-links');
+  return createApiQuery(['appLinks'], (signal) => publicApi.GET('/app-links', { signal }));
 }
 
 export async function changePassword(body: { currentPassword: string; newPassword: string }) {
-  await api.post('/me/password', body);
+  await api.POST('/me/password', { body });
 }
 
 export async function setAccountLanguage(language: Schema<'Language'>): Promise<void> {
-  await api.put('/me', { language });
+  await api.PUT('/me', { body: { language } });
 }
 
 export async function deleteAccount(): Promise<void> {
-  await api.delete('/me');
+  await api.DELETE('/me');
 }

@@ -1,20 +1,18 @@
-import type { Schema } from '@kiem/common/api';
-import { createAuthorizationHeader, publicApi } from './client';
+import { createAuthorizationHeader, getBody, publicApi } from './client';
 
-export async function logIn(credentials: { email: string; password: string }) {
-  const body: Schema<'LoginRequest'> = { ...credentials, audience: 'console' };
-  return (await publicApi.post<Schema<'LoginResponse'>>('/auth/login', body)).data;
+export function logIn(credentials: { email: string; password: string }) {
+  return getBody(publicApi.POST('/auth/login', { body: { ...credentials, audience: 'console' } }));
 }
 
 export async function logOut(): Promise<void> {
-  await publicApi.post('/auth/logout', {});
+  await publicApi.POST('/auth/logout', { body: {} });
 }
 
 export async function requestPasswordReset(email: string): Promise<void> {
-  await publicApi.post('/auth/forgot', { email });
+  await publicApi.POST('/auth/forgot', { body: { email } });
 }
 
-export async function fetchUser(accessToken: string) {
+export function fetchUser(accessToken: string) {
   const headers = { Authorization: createAuthorizationHeader(accessToken) };
-  return (await publicApi.get<Schema<'Me'>>('/me', { headers })).data;
+  return getBody(publicApi.GET('/me', { headers }));
 }

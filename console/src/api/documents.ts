@@ -1,22 +1,24 @@
 import type { Schema } from '@kiem/common/api';
 import { api } from './client';
-import { uploadFile, type UploadRequest } from './media';
-import { getDossierPath, type DossierKey } from './paths';
+import { DOSSIER_PATH, getDossierIds, type DossierKey } from './paths';
 import { createApiQuery } from './queryClient';
+import { uploadFile, type UploadRequest } from './uploads';
+
+const DOCUMENTS_PATH = `${DOSSIER_PATH}/documents` as const;
+const DOCUMENT_PATH = `${DOCUMENTS_PATH}/{document_id}` as const;
 
 export type DossierDocument = Schema<'StaffDocument'>;
 export type DocumentDetails = Pick<DossierDocument, 'title' | 'kind'>;
 
-function getDocumentsPath(key: DossierKey): string {
-  return `${getDossierPath(key)}/documents`;
-}
-
 export function getDocumentsQuery(key: DossierKey) {
-  return createApiQuery<DossierDocument[]>(getDocumentsPath(key));
+  const params = { path: getDossierIds(key) };
+  return createApiQuery(['documents', params], (signal) =>
+    api.GET(DOCUMENTS_PATH, { params, signal }),
+  );
 }
 
 export function uploadDocument(key: DossierKey, details: DocumentDetails, request: UploadRequest) {
-  return uploadFile(getDocumentsPath(key), request, details);
+  return uploadFile(DOCUMENTS_PATH, getDossierIds(key), request, details);
 }
 
 export async function updateDocument(
@@ -24,9 +26,11 @@ export async function updateDocument(
   documentId: string,
   body: Schema<'DocumentUpdate'>,
 ) {
-  await api.put(`${getDocumentsPath(key)}/${documentId}`, body);
+  const path = { ...getDossierIds(key), document_id: documentId };
+  await api.PUT(DOCUMENT_PATH, { params: { path }, body });
 }
 
 export async function deleteDocument(key: DossierKey, documentId: string): Promise<void> {
-  await api.delete(`${getDocumentsPath(key)}/${documentId}`);
+  const path = { ...getDossierIds(key), document_id: documentId };
+  await api.DELETE(DOCUMENT_PATH, { params: { path } });
 }

@@ -1,5 +1,12 @@
-import { isAxiosError } from 'axios';
-import { api } from './client';
+import { fetchAuthenticated } from './client';
+
+const DOWNLOAD_TIMEOUT_MS = 60 * 60_000;
+
+/** Request options for an export. A plain link cannot fetch one, because it sends no access token. */
+export const DOWNLOAD_OPTIONS = {
+  parseAs: 'blob',
+  fetch: (request: Request) => fetchAuthenticated(request, DOWNLOAD_TIMEOUT_MS),
+} as const;
 
 /** Hands `url` to the browser's downloads. A cross-origin response sets its own file name. */
 export function saveUrl(url: string, fileName: string): void {
@@ -10,20 +17,4 @@ export function saveBlob(blob: Blob, fileName: string): void {
   const url = URL.createObjectURL(blob);
   saveUrl(url, fileName);
   URL.revokeObjectURL(url);
-}
-
-/** Saves the body of `GET path`. A plain link cannot do that, because it sends no access token. */
-export async function downloadFile(path: string, fileName: string, params?: object): Promise<void> {
-  try {
-    const response = await api.get<Blob>(path, { params, responseType: 'blob', timeout: 0 });
-    saveBlob(response.data, fileName);
-  } catch (error) {
-    // responseType also applies to an error's body, which getErrorCode expects as parsed JSON.
-    if (isAxiosError<Blob>(error) && error.response?.data.type === 'application/json') {
-      Object.assign(error.response, {
-        data: JSON.parse(await error.response.data.text()) as unknown,
-      });
-    }
-    throw error;
-  }
 }

@@ -1,21 +1,37 @@
 import type { Schema } from '@kiem/common/api';
-import { isAxiosError } from 'axios';
 import { t } from 'i18next';
 import errorTexts from '@/i18n/locales/en/errors.json';
 
 export type ErrorCode = Schema<'ErrorCode'> | 'network_error';
 export type FieldErrorCode = keyof typeof errorTexts.fields;
 
-export function getErrorCode(error: unknown): ErrorCode {
-  if (!isAxiosError<Partial<Schema<'ErrorResponse'>> | undefined>(error)) return 'internal_error';
-  if (!error.response) return 'network_error';
-  // A response without a code comes from a proxy in front of the API.
-  return error.response.data?.code ?? 'service_unavailable';
+type FieldErrors = Schema<'ErrorResponse'>['fields'];
+
+export class ApiError extends Error {
+  constructor(
+    readonly code: ErrorCode,
+    readonly fields: FieldErrors = {},
+  ) {
+    super(`API request failed with code ${code}`);
+  }
 }
 
-export function getFieldErrors(error: unknown): Schema<'ErrorResponse'>['fields'] {
-  if (!isAxiosError<Partial<Schema<'ErrorResponse'>> | undefined>(error)) return {};
-  return error.response?.data?.fields ?? {};
+/** Converts a response whose status is not 2xx. */
+export async function readApiError(response: Response): Promise<ApiError> {
+  // Any other content type comes from a proxy in front of the API.
+  if (response.headers.get('Content-Type') !== 'application/json') {
+    return new ApiError('service_unavailable');
+  }
+  const { code, fields }: Schema<'ErrorResponse'> = await response.json();
+  return new ApiError(code, fields);
+}
+
+export function getErrorCode(error: unknown): ErrorCode {
+  return error instanceof ApiError ? error.code : 'internal_error';
+}
+
+export function getFieldErrors(error: unknown): FieldErrors {
+  return error instanceof ApiError ? error.fields : {};
 }
 
 export function translateError(error: unknown): string {

@@ -1,61 +1,46 @@
-import type { Schema } from '@kiem/common/api';
 import { queryOptions } from '@tanstack/react-query';
-import { api } from './client';
+import { api, getBody } from './client';
 import { saveUrl } from './downloads';
-import { getDossierPath, getPracticePath, type DossierKey } from './paths';
+import {
+  DOSSIER_PATH,
+  getDossierIds,
+  getPracticeIds,
+  PRACTICE_PATH,
+  type DossierKey,
+} from './paths';
 import { createApiQuery } from './queryClient';
 
-const UPLOAD_TIMEOUT_MS = 10 * 60_000;
-
-export interface UploadRequest {
-  /** The same for every attempt, so that a retry cannot store the file twice. */
-  id: string;
-  file: File;
-  signal: AbortSignal;
-  /** Receives the fraction that is sent, from 0 to 1. */
-  onProgress: (progress: number) => void;
-}
-
-export async function uploadFile(
-  path: string,
-  { id, file, signal, onProgress }: UploadRequest,
-  fields?: Record<string, string>,
-): Promise<void> {
-  await api.postForm(
-    path,
-    { id, ...fields, file },
-    {
-      signal,
-      timeout: UPLOAD_TIMEOUT_MS,
-      onUploadProgress: (event) => onProgress(event.progress ?? 0),
-    },
-  );
-}
-
-function getMediaLinkPath(practiceId: string, mediaKey: string): string {
-  return `${getPracticePath(practiceId)}/media/${mediaKey}/url`;
-}
+const MEDIA_LINK_PATH = `${PRACTICE_PATH}/media/{key}/url` as const;
+const DELETED_ITEMS_PATH = `${DOSSIER_PATH}/deleted-items` as const;
 
 /** Links expire, so each mount asks for its own; a new link while mounted would reload the file. */
 export function getMediaLinkQuery(practiceId: string, mediaKey: string) {
+  const params = { path: { ...getPracticeIds(practiceId), key: mediaKey } };
   return queryOptions({
-    ...createApiQuery<Schema<'MediaLink'>>(getMediaLinkPath(practiceId, mediaKey)),
+    ...createApiQuery(['mediaLink', params], (signal) =>
+      api.GET(MEDIA_LINK_PATH, { params, signal }),
+    ),
     staleTime: 'static',
     gcTime: 0,
   });
 }
 
 export async function downloadMedia(practiceId: string, mediaKey: string): Promise<void> {
-  const response = await api.get<Schema<'MediaLink'>>(getMediaLinkPath(practiceId, mediaKey), {
-    params: { download: true },
-  });
-  saveUrl(response.data.url, '');
+  const path = { ...getPracticeIds(practiceId), key: mediaKey };
+  const link = await getBody(
+    api.GET(MEDIA_LINK_PATH, { params: { path, query: { download: true } } }),
+  );
+  saveUrl(link.url, '');
 }
 
 export function getDeletedItemsQuery(key: DossierKey) {
-  return createApiQuery<Schema<'DeletedItem'>[]>(`${getDossierPath(key)}/deleted-items`);
+  const params = { path: getDossierIds(key) };
+  return createApiQuery(['deletedItems', params], (signal) =>
+    api.GET(DELETED_ITEMS_PATH, { params, signal }),
+  );
 }
 
 export async function purgeDeletedItem(key: DossierKey, itemId: string): Promise<void> {
-  await api.delete(`${getDossierPath(key)}/deleted-items/${itemId}`);
+  const path = { ...getDossierIds(key), item_id: itemId };
+  await api.DELETE(`${DELETED_ITEMS_PATH}/{item_id}`, { params: { path } });
 }

@@ -1,12 +1,15 @@
+export const PRACTICE_PATH = '/staff/practices/{practice_id}';
+export const DOSSIER_PATH = `${PRACTICE_PATH}/dossiers/{dossier_id}` as const;
+
 export interface DossierKey {
   practiceId: string;
   dossierId: string;
 }
 
-export function getPracticePath(practiceId: string): string {
-  return `/staff/practices/${practiceId}`;
+export function getPracticeIds(practiceId: string) {
+  return { practice_id: practiceId };
 }
 
-export function getDossierPath({ practiceId, dossierId }: DossierKey): string {
-  return `${getPracticePath(practiceId)}/dossiers/${encodeURIComponent(dossierId)}`;
+export function getDossierIds({ practiceId, dossierId }: DossierKey) {
+  return { practice_id: practiceId, dossier_id: dossierId };
 }

@@ -1,7 +1,11 @@
 import type { Schema } from '@kiem/common/api';
-import { api } from './client';
-import { getPracticePath } from './paths';
+import { api, getBody } from './client';
+import { getPracticeIds, PRACTICE_PATH } from './paths';
 import { createApiQuery } from './queryClient';
+
+const MEMBERS_PATH = `${PRACTICE_PATH}/members` as const;
+const MEMBER_PATH = `${MEMBERS_PATH}/{member_id}` as const;
+const INVITATIONS_PATH = `${PRACTICE_PATH}/member-invitations` as const;
 
 export type Practice = Schema<'StaffPractice'>;
 export type StaffRole = Schema<'StaffRole'>;
@@ -9,30 +13,38 @@ export type StaffMember = Schema<'StaffMember'>;
 export type StaffInvitation = Schema<'StaffInvitationSummary'>;
 
 export function getPracticeQuery(practiceId: string) {
-  return createApiQuery<Practice>(getPracticePath(practiceId));
+  const params = { path: getPracticeIds(practiceId) };
+  return createApiQuery(['practice', params], (signal) =>
+    api.GET(PRACTICE_PATH, { params, signal }),
+  );
 }
 
-export async function updatePractice(practiceId: string, body: Schema<'PracticeUpdate'>) {
-  return (await api.put<Practice>(getPracticePath(practiceId), body)).data;
+export function updatePractice(practiceId: string, body: Schema<'PracticeUpdate'>) {
+  return getBody(api.PUT(PRACTICE_PATH, { params: { path: getPracticeIds(practiceId) }, body }));
 }
 
 export function getStaffQuery(practiceId: string) {
-  return createApiQuery<Schema<'StaffOverview'>>(`${getPracticePath(practiceId)}/members`);
+  const params = { path: getPracticeIds(practiceId) };
+  return createApiQuery(['staff', params], (signal) => api.GET(MEMBERS_PATH, { params, signal }));
 }
 
 export async function setStaffRole(practiceId: string, staffId: string, role: StaffRole) {
-  await api.put(`${getPracticePath(practiceId)}/members/${staffId}`, { role });
+  const path = { ...getPracticeIds(practiceId), member_id: staffId };
+  await api.PUT(MEMBER_PATH, { params: { path }, body: { role } });
 }
 
 export async function removeStaffMember(practiceId: string, staffId: string): Promise<void> {
-  await api.delete(`${getPracticePath(practiceId)}/members/${staffId}`);
+  const path = { ...getPracticeIds(practiceId), member_id: staffId };
+  await api.DELETE(MEMBER_PATH, { params: { path } });
 }
 
 /** Replaces an open invitation to the same address. */
 export async function inviteStaffMember(practiceId: string, email: string, role: StaffRole) {
-  await api.post(`${getPracticePath(practiceId)}/member-invitations`, { email, role });
+  const params = { path: getPracticeIds(practiceId) };
+  await api.POST(INVITATIONS_PATH, { params, body: { email, role } });
 }
 
 export async function revokeStaffInvitation(practiceId: string, invitationId: string) {
-  await api.delete(`${getPracticePath(practiceId)}/member-invitations/${invitationId}`);
+  const path = { ...getPracticeIds(practiceId), invitation_id: invitationId };
+  await api.DELETE(`${INVITATIONS_PATH}/{invitation_id}`, { params: { path } });
 }

@@ -1,5 +1,5 @@
-import { QueryClient, queryOptions } from '@tanstack/react-query';
-import { api } from './client';
+import { QueryClient, queryOptions, type QueryKey } from '@tanstack/react-query';
+import { getBody } from './client';
 import { getErrorCode } from './errors';
 
 export const queryClient = new QueryClient({
@@ -15,12 +15,12 @@ export const queryClient = new QueryClient({
   },
 });
 
-/** Returns the query options for `GET path`, keyed by `path` and `params`. */
-export function createApiQuery<Data>(path: string, params?: object) {
-  return queryOptions({
-    queryKey: [path, params],
-    queryFn: async ({ signal }) => (await api.get<Data>(path, { params, signal })).data,
-  });
+/** Returns the query options for the response body of `sendRequest`. */
+export function createApiQuery<Data>(
+  queryKey: QueryKey,
+  sendRequest: (signal: AbortSignal) => Promise<{ data?: Data }>,
+) {
+  return queryOptions({ queryKey, queryFn: ({ signal }) => getBody(sendRequest(signal)) });
 }
 
 /** Refetches the queries on screen and marks the others stale. Every write ends with this. */

@@ -1,40 +1,43 @@
 import type { Schema } from '@kiem/common/api';
-import { api } from './client';
-import { uploadFile, type UploadRequest } from './media';
-import { getDossierPath, type DossierKey } from './paths';
+import { api, getBody } from './client';
+import { DOSSIER_PATH, getDossierIds, type DossierKey } from './paths';
 import { createApiQuery } from './queryClient';
+import { uploadFile, type UploadRequest } from './uploads';
+
+const STUDIES_PATH = `${DOSSIER_PATH}/scans` as const;
+const STUDY_PATH = `${STUDIES_PATH}/{study_id}` as const;
 
 export type ScanStudy = Schema<'StaffScanStudy'>;
 export type ScanImage = Schema<'StaffScanImage'>;
 
-function getScansPath(key: DossierKey): string {
-  return `${getDossierPath(key)}/scans`;
+function getStudyIds(key: DossierKey, studyId: string) {
+  return { ...getDossierIds(key), study_id: studyId };
 }
 
 export function getScanStudiesQuery(key: DossierKey) {
-  return createApiQuery<ScanStudy[]>(getScansPath(key));
+  const params = { path: getDossierIds(key) };
+  return createApiQuery(['scanStudies', params], (signal) =>
+    api.GET(STUDIES_PATH, { params, signal }),
+  );
 }
 
-export async function createScanStudy(key: DossierKey, body: Schema<'ScanStudyCreate'>) {
-  return (await api.post<ScanStudy>(getScansPath(key), body)).data;
+export function createScanStudy(key: DossierKey, body: Schema<'ScanStudyCreate'>) {
+  return getBody(api.POST(STUDIES_PATH, { params: { path: getDossierIds(key) }, body }));
 }
 
-export async function updateScanStudy(
-  key: DossierKey,
-  studyId: string,
-  body: Schema<'ScanStudyUpdate'>,
-) {
-  return (await api.put<ScanStudy>(`${getScansPath(key)}/${studyId}`, body)).data;
+export function updateScanStudy(key: DossierKey, studyId: string, body: Schema<'ScanStudyUpdate'>) {
+  return getBody(api.PUT(STUDY_PATH, { params: { path: getStudyIds(key, studyId) }, body }));
 }
 
 export async function deleteScanStudy(key: DossierKey, studyId: string): Promise<void> {
-  await api.delete(`${getScansPath(key)}/${studyId}`);
+  await api.DELETE(STUDY_PATH, { params: { path: getStudyIds(key, studyId) } });
 }
 
 export function uploadScanImage(key: DossierKey, studyId: string, request: UploadRequest) {
-  return uploadFile(`${getScansPath(key)}/${studyId}/images`, request);
+  return uploadFile(`${STUDY_PATH}/images`, getStudyIds(key, studyId), request);
 }
 
 export async function deleteScanImage(key: DossierKey, studyId: string, imageId: string) {
-  await api.delete(`${getScansPath(key)}/${studyId}/images/${imageId}`);
+  const path = { ...getStudyIds(key, studyId), image_id: imageId };
+  await api.DELETE(`${STUDY_PATH}/images/{image_id}`, { params: { path } });
 }

@@ -1,25 +1,13 @@
 import { Activity, lazy, Suspense } from 'react';
-import { Outlet } from 'react-router';
 import { UserContext } from './contexts';
 import { useSession } from './sessionStore';
-import { useIdleSignOut } from './useIdleSignOut';
 
 const SignInPage = lazy(async () => ({
   default: (await import('@/pages/auth/SignInPage')).SignInPage,
 }));
-const Toaster = lazy(async () => ({ default: (await import('@/components/ui/Toaster')).Toaster }));
-
-function SignedInOutlet() {
-  useIdleSignOut();
-  return (
-    <>
-      <Outlet />
-      <Suspense>
-        <Toaster />
-      </Suspense>
-    </>
-  );
-}
+const SignedInLayout = lazy(async () => ({
+  default: (await import('@/components/layout/SignedInLayout')).SignedInLayout,
+}));
 
 /** Shows the sign-in page at the requested URL. A locked page stays mounted, hidden, behind it. */
 export function RequireSession() {
@@ -29,7 +17,9 @@ export function RequireSession() {
       {session.status !== 'signed_out' && (
         <Activity key={session.user.id} mode={session.status === 'active' ? 'visible' : 'hidden'}>
           <UserContext value={session.user}>
-            <SignedInOutlet />
+            <Suspense>
+              <SignedInLayout />
+            </Suspense>
           </UserContext>
         </Activity>
       )}

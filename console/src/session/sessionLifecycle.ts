@@ -1,6 +1,6 @@
-import { isAxiosError } from 'axios';
 import { fetchUser, logOut } from '@/api/auth';
-import { api, isUnauthenticated, requestAccessToken } from '@/api/client';
+import { api, getBody, isUnauthenticated, requestAccessToken } from '@/api/client';
+import { ApiError } from '@/api/errors';
 import { queryClient } from '@/api/queryClient';
 import { clearActivity, isIdle, recordActivity } from './activity';
 import {
@@ -9,7 +9,6 @@ import {
   setAccessToken,
   setSession,
   subscribeToSession,
-  type User,
 } from './sessionStore';
 
 // Tabs share the refresh cookie. Each announces the id of the user that it now belongs to, or null.
@@ -44,7 +43,7 @@ async function revokeRefreshCookie(): Promise<void> {
     await logOut();
   } catch (error) {
     // With no recorded activity, the next page load repeats the revocation instead of a refresh.
-    if (!isAxiosError(error)) throw error;
+    if (!(error instanceof ApiError)) throw error;
   }
 }
 
@@ -60,8 +59,7 @@ export async function restoreSession(): Promise<void> {
 
 /** Reloads the user after a change to the account or its memberships. */
 export async function reloadUser(): Promise<void> {
-  const response = await api.get<User>('/me');
-  setSession({ status: 'active', user: response.data });
+  setSession({ status: 'active', user: await getBody(api.GET('/me')) });
 }
 
 export async function signOut(): Promise<void> {

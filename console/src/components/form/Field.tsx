@@ -16,11 +16,13 @@ interface ControlProps {
 
 interface FieldProps extends FieldLabelProps {
   errorCode?: string;
+  /** Shown beside the label: the value as the form understands it. */
+  preview?: string;
   children: (controlProps: ControlProps) => ReactNode;
 }
 
 /** Connects a control to its label, and to its hint or error. */
-export function Field({ label, hint, isOptional, errorCode, children }: FieldProps) {
+export function Field({ label, hint, isOptional, errorCode, preview, children }: FieldProps) {
   const { t } = useTranslation();
   const id = useId();
   const messageId = `${id}-message`;
@@ -30,7 +32,7 @@ export function Field({ label, hint, isOptional, errorCode, children }: FieldPro
         <label htmlFor={id} className="font-medium">
           {label}
         </label>
-        {isOptional && <span className="text-muted">{t('form.optional')}</span>}
+        <span className="text-muted">{preview ?? (isOptional && t('form.optional'))}</span>
       </div>
       {children({ id, 'aria-describedby': messageId, 'aria-invalid': Boolean(errorCode) })}
       <div id={messageId} className="mt-1.5 text-xs text-muted empty:hidden">

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/components/ui/Button';
 import { ChoiceChips } from '@/components/ui/ChoiceChips';
 import { Select, type Option } from '@/components/ui/Select';
+import { formatDate, isCalendarDate } from '@/formatting/dates';
 import { Field, type FieldLabelProps } from './Field';
 
 export interface FormFieldProps<Input extends FieldValues, Output> extends FieldLabelProps {
@@ -24,8 +25,16 @@ export function TextField<Input extends FieldValues, Output>({
   ...inputProps
 }: FormFieldProps<Input, Output> & InputProps & { onValueChange?: (value: string) => void }) {
   const { field, fieldState } = useController({ control, name });
+  // A date input orders day and month by the browser's locale, which may be mm/dd.
+  const hasDate = inputProps.type === 'date' && isCalendarDate(field.value);
   return (
-    <Field label={label} hint={hint} isOptional={isOptional} errorCode={fieldState.error?.message}>
+    <Field
+      label={label}
+      hint={hint}
+      isOptional={isOptional}
+      preview={hasDate ? formatDate(field.value, 'medium') : undefined}
+      errorCode={fieldState.error?.message}
+    >
       {(controlProps) => (
         <input
           className="control read-only:bg-neutral-container"

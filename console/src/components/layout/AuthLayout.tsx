@@ -29,8 +29,12 @@ export function AuthLayout({ title, description, children }: AuthLayoutProps) {
           {children}
         </div>
       </div>
-      <div className="hidden flex-col items-center justify-center gap-4 p-10 lg:flex">
-        <img src={welcomeImage} alt="" className="h-96 max-w-full object-contain" />
+      <div className="hidden flex-col items-center justify-center gap-8 p-10 lg:flex">
+        <img
+          src={welcomeImage}
+          alt=""
+          className="h-104 w-80 rounded-t-full rounded-b-4xl border bg-surface object-cover object-bottom"
+        />
         <p className="max-w-sm text-center text-title text-balance">{t('tagline')}</p>
       </div>
     </main>

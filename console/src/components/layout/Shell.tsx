@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Navigate, Outlet, useParams } from 'react-router';
+import { Navigate, Outlet, ScrollRestoration, useParams } from 'react-router';
 import { MembershipContext, useUser } from '@/session/contexts';
 import { LAST_PRACTICE_KEY } from '@/session/routeGuards';
 import { Sidebar } from './Sidebar';
@@ -36,6 +36,7 @@ export function Shell() {
           </div>
         </main>
       </div>
+      <ScrollRestoration />
     </MembershipContext>
   );
 }

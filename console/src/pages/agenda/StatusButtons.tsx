@@ -7,6 +7,12 @@ import { TONE_CLASSES } from '@/components/ui/tones';
 import { formatClientName } from '@/formatting/care';
 import { OUTCOMES, useStatusChange } from '@/pages/appointments/statusChange';
 
+const UNPRESSED_CLASSES = {
+  completed: 'text-success hover:bg-success-container',
+  no_show: 'text-warning hover:bg-warning-container',
+  cancelled: 'text-muted hover:bg-neutral-container',
+};
+
 /** One toggle for each outcome. The pressed one stays mounted, so it keeps the keyboard focus. */
 export function StatusButtons({ entry: { appointment, dossier } }: { entry: AgendaEntry }) {
   const { t } = useTranslation(['common', 'appointments']);
@@ -33,7 +39,7 @@ export function StatusButtons({ entry: { appointment, dossier } }: { entry: Agen
           className={clsx(
             'relative flex h-9 items-center justify-center gap-1.5 rounded-full text-xs font-medium whitespace-nowrap transition active:scale-95',
             isPlanned
-              ? 'w-9 border bg-surface hover:bg-primary-container'
+              ? ['w-9 border', UNPRESSED_CLASSES[status]]
               : ['px-3', TONE_CLASSES[STATUS_TONES[status]]],
           )}
         >

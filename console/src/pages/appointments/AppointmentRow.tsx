@@ -89,7 +89,7 @@ export function AppointmentRow({ appointment, selection, onEdit }: AppointmentRo
         </p>
         <p className="text-muted">{time}</p>
       </Cell>
-      <Cell className="w-[28%] max-w-0">
+      <Cell className="w-1/4 max-w-0">
         <p className="truncate">{type}</p>
         <p className="truncate text-xs text-muted @max-xl:hidden">{appointment.location}</p>
         <p className="text-muted @xl:hidden">{term}</p>

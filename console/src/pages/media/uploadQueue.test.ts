@@ -1,7 +1,7 @@
 import { UPLOAD_MAX_BYTES } from '@kiem/common/limits';
-import { AxiosError } from 'axios';
 import { setImmediate } from 'node:timers/promises';
 import { expect, test } from 'vitest';
+import { ApiError } from '@/api/errors';
 import { createUploadQueue, MAX_CONCURRENT_UPLOADS } from './uploadQueue';
 
 function startQueue(fileCount, byteCount = 1) {
@@ -23,7 +23,7 @@ test('limits the number of concurrent requests and sends files in order', () => 
 
 test('a failed upload does not stop the others', async () => {
   const { requests, getStates } = startQueue(4);
-  requests[0].reject(new AxiosError());
+  requests[0].reject(new ApiError('network_error'));
   requests[1].resolve();
   await setImmediate();
   expect(getStates()).toMatchObject([
@@ -36,7 +36,7 @@ test('a failed upload does not stop the others', async () => {
 
 test('a retry sends the id of the first attempt', async () => {
   const { queue, requests } = startQueue(1);
-  requests[0].reject(new AxiosError());
+  requests[0].reject(new ApiError('network_error'));
   await setImmediate();
   queue.retryUpload(queue.getUploads()[0]);
   expect(requests[1].id).toBe(requests[0].id);

@@ -1,6 +1,6 @@
 import { UPLOAD_MAX_BYTES } from '@kiem/common/limits';
 import { getErrorCode, type ErrorCode } from '@/api/errors';
-import type { UploadRequest } from '@/api/media';
+import type { UploadRequest } from '@/api/uploads';
 
 export const MAX_CONCURRENT_UPLOADS = 3;
 
@@ -47,10 +47,8 @@ export function createUploadQueue(sendFile: (request: UploadRequest) => Promise<
 
   async function sendUpload({ id, file }: Upload): Promise<void> {
     const controller = new AbortController();
-    let isSettled = false;
-    // axios throttles progress events, so the last one can arrive after the response.
     function onProgress(progress: number): void {
-      if (!isSettled) setState(id, { status: 'uploading', progress, controller });
+      setState(id, { status: 'uploading', progress, controller });
     }
 
     const response = sendFile({ id, file, signal: controller.signal, onProgress });
@@ -59,7 +57,6 @@ export function createUploadQueue(sendFile: (request: UploadRequest) => Promise<
       () => ({ status: 'done' }),
       (error: unknown) => ({ status: 'failed', errorCode: getErrorCode(error) }),
     );
-    isSettled = true;
     setState(id, finalState);
   }
 
