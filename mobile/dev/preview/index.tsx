@@ -3,6 +3,7 @@ import '@expo/metro-runtime';
 import axios from 'axios';
 import { registerRootComponent } from 'expo';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { openWebSocket } from '../../src/gateways/native/webSocket';
 import { LOCK_TIMEOUT_MS } from '../../src/services/account/lock';
@@ -45,13 +46,14 @@ Object.assign(window, {
   phone: { ...phone, lock: () => phone.spendTimeInBackground(LOCK_TIMEOUT_MS) },
 });
 
+// react-native-web resolves `start` and `end` from the `dir` of an enclosing View, not from the DOM.
 function DirectionFrame({ children }: { children: ReactNode }) {
+  const webProps = { dir: phone.settings.isRightToLeft ? 'rtl' : 'ltr' };
   return (
-    <div
-      dir={phone.settings.isRightToLeft ? 'rtl' : 'ltr'}
-      style={{ display: 'flex', flex: 1, flexDirection: 'column', minWidth: 0, overflow: 'clip' }}
-    >
-      {children}
+    <div style={{ display: 'flex', flex: 1, minWidth: 0, overflow: 'clip' }}>
+      <View {...webProps} style={{ flex: 1 }}>
+        {children}
+      </View>
     </div>
   );
 }

@@ -14,9 +14,11 @@ interface TextMetrics {
 
 export const TEXT_VARIANTS = {
   display: { font: 'serif', fontSize: 52, lineHeight: 56, maxScale: 1.15 },
+  displaySmall: { font: 'serif', fontSize: 40, lineHeight: 46, maxScale: 1.15 },
   title: { font: 'serif', fontSize: 34, lineHeight: 38, maxScale: 1.2 },
   heading: { font: 'serif', fontSize: 24, lineHeight: 28, maxScale: 1.5 },
   cardTitle: { font: 'serif', fontSize: 21, lineHeight: 24, maxScale: 1.6 },
+  cardTitleSmall: { font: 'serif', fontSize: 18, lineHeight: 22, maxScale: 1.8 },
   body: { font: 'regular', fontSize: 16, lineHeight: 23, maxScale: 2 },
   label: { font: 'bold', fontSize: 16, lineHeight: 23, maxScale: 2 },
   caption: { font: 'regular', fontSize: 14, lineHeight: 20, maxScale: 2 },

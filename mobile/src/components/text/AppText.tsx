@@ -10,12 +10,15 @@ export interface AppTextProps extends TextProps {
   variant?: TextVariant;
   color?: ColorName;
   align?: 'start' | 'center' | 'end';
+  /** For text that may be in another script than the app's, such as a practice's note. */
+  hasOwnDirection?: boolean;
 }
 
 export function AppText({
   variant = 'body',
   color = 'text',
   align = 'start',
+  hasOwnDirection,
   style,
   ...textProps
 }: AppTextProps) {
@@ -27,7 +30,8 @@ export function AppText({
       maxFontSizeMultiplier={TEXT_VARIANTS[variant].maxScale}
       style={[
         getTextStyle(variant, language),
-        { color: colors[color], textAlign: align, writingDirection: isRightToLeft ? 'rtl' : 'ltr' },
+        { color: colors[color], textAlign: align },
+        !hasOwnDirection && { writingDirection: isRightToLeft ? 'rtl' : 'ltr' },
         style,
       ]}
       {...textProps}

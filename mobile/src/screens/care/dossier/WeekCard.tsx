@@ -1,6 +1,6 @@
 import type { Schema } from '@kiem/common/api';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Card } from '../../../components/surfaces/Card';
 import { Icon } from '../../../components/surfaces/Icon';
@@ -9,7 +9,7 @@ import { AppText } from '../../../components/text/AppText';
 import { Overline } from '../../../components/text/Overline';
 import { ILLUSTRATIONS } from '../../../theme/illustrations';
 import { spacing } from '../../../theme/metrics';
-import { useIsCompactLayout } from '../../../theme/useIsCompactLayout';
+import { useIsCompactLayout, useIsNarrowLayout } from '../../../theme/useIsCompactLayout';
 import { TrimesterProgress } from './TrimesterProgress';
 import { usePregnancySummary } from './usePregnancySummary';
 
@@ -18,14 +18,16 @@ interface WeekCardProps {
   onPress?: () => void;
 }
 
-const NARROW_WIDTH = 360;
+/** The longest week text that fits beside the picture in the display size. */
+const MAX_DISPLAY_LENGTH = 8;
 
 export function WeekCard({ dossier, onPress }: WeekCardProps) {
   const { t } = useTranslation();
   const isCompact = useIsCompactLayout();
-  const isNarrow = useWindowDimensions().width < NARROW_WIDTH;
+  const isNarrow = useIsNarrowLayout();
   const { trimester, elapsedDayCount, trimesterText, weekText, ageText, dueText, countdownText } =
     usePregnancySummary(dossier);
+  const displayVariant = weekText.length > MAX_DISPLAY_LENGTH ? 'displaySmall' : 'display';
   const accessibilityLabel = [t('care.dossier.open'), weekText, ageText, dueText, countdownText]
     .filter(Boolean)
     .join(', ');
@@ -35,9 +37,7 @@ export function WeekCard({ dossier, onPress }: WeekCardProps) {
       <View style={styles.top}>
         <View style={styles.texts}>
           <Overline color="success">{trimesterText}</Overline>
-          <AppText variant={isNarrow ? 'title' : 'display'} numberOfLines={1} adjustsFontSizeToFit>
-            {weekText}
-          </AppText>
+          <AppText variant={isNarrow ? 'title' : displayVariant}>{weekText}</AppText>
           {ageText !== null && (
             <AppText variant="caption" color="textSecondary">
               {ageText}

@@ -8,6 +8,7 @@ import { IconSquare } from '../../../components/surfaces/IconSquare';
 import { AppText } from '../../../components/text/AppText';
 import type { Tone } from '../../../theme/colors';
 import { spacing } from '../../../theme/metrics';
+import { useIsNarrowLayout } from '../../../theme/useIsCompactLayout';
 
 interface HomeTileProps {
   title: string;
@@ -20,6 +21,7 @@ interface HomeTileProps {
 
 export function HomeTile({ title, summary, icon, tone, newCount = 0, onPress }: HomeTileProps) {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrowLayout();
   const newText = newCount > 0 ? t('care.home.newCount', { count: newCount }) : null;
   return (
     <Card
@@ -31,7 +33,7 @@ export function HomeTile({ title, summary, icon, tone, newCount = 0, onPress }: 
         <IconSquare icon={icon} tone={tone} size={38} />
         {newText !== null && <Badge label={newText} tone="accent" />}
       </View>
-      <AppText variant="cardTitle">{title}</AppText>
+      <AppText variant={isNarrow ? 'cardTitleSmall' : 'cardTitle'}>{title}</AppText>
       <AppText variant="caption" color="textSecondary">
         {summary}
       </AppText>

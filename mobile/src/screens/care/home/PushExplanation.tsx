@@ -12,14 +12,14 @@ import { usePushSettings } from '../../../hooks/account/usePushSettings';
 import { translateError } from '../../../i18n/errorMessages';
 import { ILLUSTRATIONS } from '../../../theme/illustrations';
 import { spacing } from '../../../theme/metrics';
-import { useIsCompactLayout } from '../../../theme/useIsCompactLayout';
+import { useIsNarrowLayout } from '../../../theme/useIsCompactLayout';
 
 /** Explains notifications before the system asks for the permission, which it does only once. */
 export function PushExplanation() {
   const { t } = useTranslation();
   const { showToast } = useOverlays();
   const { shouldExplain, enablePush, dismissExplanation } = usePushSettings();
-  const isCompact = useIsCompactLayout();
+  const isNarrow = useIsNarrowLayout();
   const [isBusy, setIsBusy] = useState(false);
   if (!shouldExplain) return null;
 
@@ -36,7 +36,7 @@ export function PushExplanation() {
   return (
     <Card style={styles.card}>
       <View style={styles.row}>
-        {!isCompact && <Illustration source={ILLUSTRATIONS.notifications} width={76} />}
+        {!isNarrow && <Illustration source={ILLUSTRATIONS.notifications} width={76} />}
         <View style={styles.texts}>
           <Heading variant="cardTitle">{t('care.home.pushTitle')}</Heading>
           <AppText variant="caption" color="textSecondary">

@@ -24,7 +24,7 @@ export function GalleryFooter({ study, index, onIndexChange }: GalleryFooterProp
     <View style={[styles.footer, { paddingBottom: bottom + spacing.md }]}>
       {study.note ? (
         <ScrollView style={styles.note}>
-          <AppText variant="caption" align="center">
+          <AppText variant="caption" align="center" hasOwnDirection>
             {study.note}
           </AppText>
         </ScrollView>

@@ -3,7 +3,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { Icon } from '../../../components/surfaces/Icon';
 import { spacing } from '../../../theme/metrics';
-import { useIsCompactLayout } from '../../../theme/useIsCompactLayout';
+import { useIsCompactLayout, useIsNarrowLayout } from '../../../theme/useIsCompactLayout';
 
 interface ItemRowProps {
   /** Moves above the text in a compact layout. */
@@ -15,6 +15,7 @@ interface ItemRowProps {
 /** The content of a card that opens an item: a leading square, lines of text and a chevron. */
 export function ItemRow({ leading, children, style }: ItemRowProps) {
   const isCompact = useIsCompactLayout();
+  const isNarrow = useIsNarrowLayout();
   return (
     <View style={[styles.row, style]}>
       {!isCompact && leading}
@@ -22,7 +23,7 @@ export function ItemRow({ leading, children, style }: ItemRowProps) {
         {isCompact && leading ? <View style={styles.stackedLeading}>{leading}</View> : null}
         {children}
       </View>
-      {!isCompact && <Icon name="chevron-forward" color="textSecondary" size={18} />}
+      {!isNarrow && <Icon name="chevron-forward" color="textSecondary" size={18} />}
     </View>
   );
 }

@@ -15,7 +15,9 @@ export function NoteCard({ title, text }: NoteCardProps) {
   return (
     <Card tone="primary" style={styles.card}>
       <Overline color="primary">{title}</Overline>
-      <AppText selectable>{text}</AppText>
+      <AppText selectable hasOwnDirection>
+        {text}
+      </AppText>
     </Card>
   );
 }
