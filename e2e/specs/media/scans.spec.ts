@@ -94,7 +94,7 @@ test.describe('the upload dialog', () => {
     await page.route(
       '**/images',
       async (route) => {
-        await route.fetch();
+        expect((await route.fetch()).status()).toBe(201);
         await route.abort();
       },
       { times: 1 },
