@@ -15,16 +15,16 @@ from kiem.services.media.file_types import create_unsupported_file_error
 # The largest phone cameras write baseline JPEGs of 200 megapixels.
 MAX_PIXELS = 250_000_000
 # A PNG or progressive JPEG cannot be decoded at a reduced scale, so it has to fit in memory whole.
-MAX_DECODED_PIXELS = 52_000_000
+MAX_DECODED_PIXELS = 32_000_000
 # The texture size that every phone's GPU can draw.
 MAX_EDGE = 4096
 THUMBNAIL_MAX_EDGE = 480
 THUMBNAIL_MAX_BYTES = 40_000
-STRIP_HEIGHT = 256
+STRIP_HEIGHT = 64
 EXTENSIONS_BY_SIGNATURE = {b"\xff\xd8\xff": ".jpg", b"\x89PNG": ".png"}
 OPAQUE_MODES = {"1": "L", "L": "L", "LA": "L", "I;16": "L", "CMYK": "CMYK"}
 # Pillow has no common base class for the errors of its decoders.
-DECODER_ERRORS = (OSError, SyntaxError, ValueError, EOFError, struct.error)
+DECODER_ERRORS = (OSError, SyntaxError, ValueError, EOFError, LookupError, struct.error)
 
 # Pillow's own limit is below MAX_PIXELS, which `_configure_decoder` enforces instead.
 Image.MAX_IMAGE_PIXELS = None

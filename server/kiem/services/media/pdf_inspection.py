@@ -14,7 +14,8 @@ from kiem.services.media.file_types import create_unsupported_file_error
 
 # Viewers accept this many bytes of other data, such as a byte order mark, before the header.
 HEADER_SEARCH_BYTES = 1024
-OBJECT_START = re.compile(rb"\d\s+obj\b")
+END_MARKER = b"%%EOF"
+OBJECT_START = re.compile(rb" obj\b")
 # pypdf documents that a broken file can raise built-in exceptions besides its own.
 PARSER_ERRORS = (
     PyPdfError,
@@ -35,13 +36,11 @@ logging.getLogger("pypdf").setLevel(logging.CRITICAL)
 def count_pdf_pages(file: BinaryIO) -> int:
     """Return the page count of `file`, or raise an `ApiError` that names why it is unusable."""
     file.seek(0)
-    content = file.read()
-    if b"%PDF-" not in content[:HEADER_SEARCH_BYTES]:
+    if b"%PDF-" not in file.read(HEADER_SEARCH_BYTES):
         raise create_unsupported_file_error(file, ErrorCode.FILE_NOT_PDF)
-    if _is_truncated(content):
-        raise ApiError(ErrorCode.FILE_DAMAGED, "PDF does not end with an end-of-file marker")
     try:
-        with PdfReader(BytesIO(content)) as reader:
+        # Closing the stream frees its content, which the reader's reference cycles would retain.
+        with BytesIO(_read_to_end_marker(file)) as stream, PdfReader(stream) as reader:
             # A PDF that only restricts printing or copying has an empty user password.
             if reader.is_encrypted and reader.decrypt("") == PasswordType.NOT_DECRYPTED:
                 raise ApiError(ErrorCode.PDF_PASSWORD_PROTECTED, "PDF has a user password")
@@ -53,7 +52,14 @@ def count_pdf_pages(file: BinaryIO) -> int:
     return page_count
 
 
-def _is_truncated(content: bytes) -> bool:
-    """Detect truncation, which pypdf would repair by dropping pages or the latest revision."""
-    marker_index = content.rfind(b"%%EOF")
-    return marker_index == -1 or OBJECT_START.search(content, marker_index) is not None
+def _read_to_end_marker(file: BinaryIO) -> bytes:
+    """Return the content without trailing padding, which pypdf skips one byte at a time.
+
+    A truncated file is refused here, because pypdf would fall back to an earlier revision.
+    """
+    file.seek(0)
+    content = file.read()
+    marker_index = content.rfind(END_MARKER)
+    if marker_index == -1 or OBJECT_START.search(content, marker_index):
+        raise ApiError(ErrorCode.FILE_DAMAGED, "PDF does not end with an end-of-file marker")
+    return content[: marker_index + len(END_MARKER)]
