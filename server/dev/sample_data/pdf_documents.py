@@ -22,7 +22,7 @@ SCAN_NAMES = {
     "dating": "Termijnecho",
     "thirteen_week": "13 wekenecho",
     "twenty_week": "20 wekenecho",
-    "growth": "Groei-echo",
+    "growth": "Groeiecho",
     "position": "Liggingsecho",
 }
 CHECKUP_HEADINGS = ("Datum", "Termijn", "Gewicht", "Bloeddruk", "Fundus", "Ligging", "Harttonen")

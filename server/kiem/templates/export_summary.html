@@ -16,19 +16,17 @@
   h1, h2, h3 { font-family: Georgia, serif; line-height: 1.2; }
   h1 { margin: 0.25rem 0 0.5rem; font-size: 2.25rem; }
   h2 { margin: 2.5rem 0 0.75rem; }
-  h3, section p { margin: 0 0 0.5rem; }
+  h3, section p { margin: 0 0 0.25rem; }
   a { color: #5f5c92; }
-  header p, dt, th { margin: 0; color: #625c68; font-weight: normal; }
+  header p, dt, .details { margin: 0; color: #625c68; }
   section { margin-top: 1rem; padding: 1.25rem; border: 1px solid #ede0e8; border-radius: 1.25rem; background: #fff; overflow-x: auto; }
   dl { display: grid; grid-template-columns: auto 1fr; gap: 0.5rem 1.5rem; margin: 0; }
   dd { margin: 0; }
-  table { width: 100%; border-collapse: collapse; }
-  th, td { padding: 0.5rem; text-align: start; vertical-align: top; }
-  td { border-top: 1px solid #ede0e8; }
+  article + article { margin-top: 0.75rem; padding-top: 0.75rem; border-top: 1px solid #ede0e8; }
   img { width: auto; max-width: 100%; height: 11rem; margin: 0.25rem; border-radius: 0.75rem; object-fit: contain; }
   .note { white-space: pre-line; }
   .unshared { margin: 0; color: #855510; font-size: 0.875rem; }
-  @media print { body { background: none; } tr, img { break-inside: avoid; } }
+  @media print { body { background: none; } article, img { break-inside: avoid; } }
 </style>
 </head>
 <body>
@@ -63,30 +61,19 @@
 
 <h2>{{ labels.appointments }}</h2>
 <section>
-  {% if data.appointments %}
-  <table>
-    <thead>
-      <tr>
-        {% for column in ["date", "type", "status", "location", "note"] %}
-        <th scope="col">{{ labels[column] }}</th>
-        {% endfor %}
-      </tr>
-    </thead>
-    <tbody>
-      {% for appointment in data.appointments %}
-      <tr>
-        <td>{{ format_instant(appointment.starts_at) }}{{ render_sharing(appointment) }}</td>
-        <td><bdi>{{ format_scan_kind(appointment.scan_kind) if appointment.scan_kind else texts.appointment_types[appointment.type] }}</bdi></td>
-        <td>{{ texts.appointment_statuses[appointment.status] }}</td>
-        <td><bdi>{{ appointment.location or "" }}</bdi></td>
-        <td class="note" dir="auto">{{ appointment.note or "" }}</td>
-      </tr>
-      {% endfor %}
-    </tbody>
-  </table>
+  {% for appointment in data.appointments %}
+  <article>
+    <h3><bdi>{{ format_scan_kind(appointment.scan_kind) if appointment.scan_kind else texts.appointment_types[appointment.type] }}</bdi></h3>
+    <p class="details">
+      {{ format_instant(appointment.starts_at) }} · {{ texts.appointment_statuses[appointment.status] }}
+      {% if appointment.location %}· <bdi>{{ appointment.location }}</bdi>{% endif %}
+    </p>
+    {{ render_sharing(appointment) }}
+    {% if appointment.note %}<p class="note"><bdi>{{ appointment.note }}</bdi></p>{% endif %}
+  </article>
   {% else %}
   {{ labels.none }}
-  {% endif %}
+  {% endfor %}
 </section>
 
 <h2>{{ labels.scans }}</h2>
@@ -94,7 +81,7 @@
 <section>
   <h3><bdi>{{ format_scan_kind(study.kind) }}</bdi> · {{ format_day(study.date) }}</h3>
   {{ render_sharing(study) }}
-  {% if study.note %}<p class="note" dir="auto">{{ study.note }}</p>{% endif %}
+  {% if study.note %}<p class="note"><bdi>{{ study.note }}</bdi></p>{% endif %}
   {% for image in study.images %}
   <a href="{{ image.path | urlencode }}"><img src="{{ image.path | urlencode }}" width="{{ image.width }}" height="{{ image.height }}" loading="lazy" alt="{{ format_scan_kind(study.kind) }} {{ loop.index }}"></a>
   {% endfor %}
