@@ -14,6 +14,7 @@ from kiem.phone_numbers import parse_phone_number
 
 MIN_YEAR = 1900
 MAX_YEAR = 2100
+MAX_VERSION = 2**31 - 1
 POSTCODE_PATTERN = re.compile(r"([1-9][0-9]{3})[\s-]*([A-Z]{2})")
 
 
@@ -24,6 +25,12 @@ def create_field_error(code: FieldErrorCode) -> PydanticCustomError:
 def normalize_text(text: str) -> str:
     text = unicodedata.normalize("NFC", text).replace("\r\n", "\n").strip()
     if any(unicodedata.category(char) == "Cc" and not char.isspace() for char in text):
+        raise create_field_error(FieldErrorCode.INVALID_CHARACTERS)
+    return text
+
+
+def reject_nul(text: str) -> str:
+    if "\0" in text:
         raise create_field_error(FieldErrorCode.INVALID_CHARACTERS)
     return text
 
@@ -77,10 +84,12 @@ RequiredText = Annotated[Text, AfterValidator(require_text)]
 Email = Annotated[str, StringConstraints(max_length=254), AfterValidator(normalize_email)]
 Phone = Annotated[str, StringConstraints(max_length=40), AfterValidator(normalize_phone)]
 Postcode = Annotated[str, StringConstraints(max_length=12), AfterValidator(normalize_postcode)]
-Password = Annotated[str, StringConstraints(min_length=12, max_length=128)]
+Password = Annotated[
+    str, StringConstraints(min_length=12, max_length=128), AfterValidator(reject_nul)
+]
 CalendarDate = Annotated[date, AfterValidator(check_year)]
 Instant = Annotated[AwareDatetime, AfterValidator(check_year)]
-Version = Annotated[int, Field(ge=1)]
+Version = Annotated[int, Field(ge=1, le=MAX_VERSION)]
 
 OptionalLine = Annotated[Line | None, BeforeValidator(convert_blank_to_none)]
 OptionalText = Annotated[Text | None, BeforeValidator(convert_blank_to_none)]
