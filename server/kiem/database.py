@@ -4,7 +4,9 @@ from pathlib import Path
 
 from alembic import command
 from alembic.config import Config
-from sqlalchemy import URL, make_url
+from sqlalchemy import URL, event, make_url
+from sqlalchemy.engine import AdaptedConnection
+from sqlalchemy.exc import DisconnectionError
 from sqlalchemy.ext.asyncio import AsyncEngine, async_sessionmaker, create_async_engine
 
 from kiem.settings import Settings
@@ -30,11 +32,18 @@ class Database:
     def __init__(self, settings: Settings) -> None:
         self.engine = _create_engine(settings, pool_pre_ping=True)
         self.autocommit_engine = _create_engine(settings, isolation_level="AUTOCOMMIT")
+        event.listen(self.autocommit_engine.sync_engine, "checkout", _reject_closed_connection)
         self.create_session = async_sessionmaker(self.engine, expire_on_commit=False)
 
     async def close(self) -> None:
         await self.engine.dispose()
         await self.autocommit_engine.dispose()
+
+
+def _reject_closed_connection(connection: AdaptedConnection, *_: object) -> None:
+    """Make the pool replace a connection that PostgreSQL closed, without a ping's round trip."""
+    if connection.driver_connection.is_closed():
+        raise DisconnectionError
 
 
 def _create_engine(settings: Settings, **options: bool | str) -> AsyncEngine:
