@@ -20,6 +20,26 @@ def replace_exception_with_location(_: WrappedLogger, __: str, event: EventDict)
     return event
 
 
+class LibraryLogHandler(logging.Handler):
+    """Forwards the first line of a record's template: its arguments can hold personal data."""
+
+    def emit(self, record: logging.LogRecord) -> None:
+        is_template = isinstance(record.msg, str)
+        message = record.msg.partition("\n")[0] if is_template else type(record.msg).__name__
+        structlog.get_logger().log(
+            record.levelno, message, source=record.name, exc_info=bool(record.exc_info)
+        )
+
+
+def forward_library_logs() -> None:
+    # Not INFO: at that level httpx logs each URL, and an APNs URL holds the device token.
+    logging.basicConfig(level=logging.WARNING, handlers=[LibraryLogHandler()], force=True)
+    # Uvicorn's own handler prints each exception's message.
+    uvicorn_logger = logging.getLogger("uvicorn")
+    uvicorn_logger.handlers.clear()
+    uvicorn_logger.propagate = True
+
+
 def configure_logging(level: int = logging.INFO) -> None:
     structlog.configure(
         processors=[

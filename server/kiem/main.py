@@ -14,7 +14,7 @@ from kiem.http.body_limit import BodyLimitMiddleware
 from kiem.http.error_handlers import add_error_handlers
 from kiem.http.request_log import RequestLogMiddleware
 from kiem.http.security_headers import SecurityHeadersMiddleware
-from kiem.logs import configure_logging
+from kiem.logs import configure_logging, forward_library_logs
 from kiem.routes.api import create_api
 from kiem.services.live import LiveHub
 from kiem.settings import ProductionSettings, Settings
@@ -46,4 +46,7 @@ def create_app(settings: Settings, gateways: Gateways) -> FastAPI:
 def create_production_app() -> FastAPI:
     configure_logging()
     settings = ProductionSettings()
-    return create_app(settings, create_production_gateways(settings))
+    app = create_app(settings, create_production_gateways(settings))
+    # Last, so that a configuration error is still printed with its message.
+    forward_library_logs()
+    return app

@@ -5,12 +5,9 @@ import logging
 import structlog
 from celery import signals
 
+from kiem.logs import forward_library_logs
+
 logger = structlog.get_logger()
-
-
-class _ForwardingHandler(logging.Handler):
-    def emit(self, record: logging.LogRecord) -> None:
-        logger.log(record.levelno, record.getMessage(), source=record.name)
 
 
 def configure_worker_logging() -> None:
@@ -25,5 +22,4 @@ def _log_task_failure(sender: object, **_: object) -> None:
 
 
 def _forward_library_warnings(**_: object) -> None:
-    # Not INFO: at that level httpx logs each URL, and an APNs URL holds the device token.
-    logging.basicConfig(level=logging.WARNING, handlers=[_ForwardingHandler()], force=True)
+    forward_library_logs()
