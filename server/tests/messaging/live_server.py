@@ -17,18 +17,25 @@ RECEIVE_TIMEOUT_SECONDS = 10
 
 
 @asynccontextmanager
-async def serve_api(settings, gateways):
-    """Yield the URL of /live on a new app with its own listener, like one server worker."""
-    config = uvicorn.Config(create_app(settings, gateways), lifespan="on", log_config=None)
+async def serve_app(app):
+    """Yield the host and port on which `app` listens."""
+    config = uvicorn.Config(app, lifespan="on", log_config=None)
     server = uvicorn.Server(config)
     with socket.create_server(("127.0.0.1", 0)) as listener:
         port = listener.getsockname()[1]
         task = asyncio.create_task(server.serve([listener]))
         try:
-            yield f"ws://127.0.0.1:{port}/live"
+            yield f"127.0.0.1:{port}"
         finally:
             server.should_exit = True
             await task
+
+
+@asynccontextmanager
+async def serve_api(settings, gateways):
+    """Yield the URL of /live on a new app with its own listener, like one server worker."""
+    async with serve_app(create_app(settings, gateways)) as address:
+        yield f"ws://{address}/live"
 
 
 async def receive_event(websocket):
