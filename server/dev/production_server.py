@@ -10,6 +10,7 @@ from collections.abc import Iterator, Mapping
 from contextlib import contextmanager, suppress
 from dataclasses import dataclass
 from pathlib import Path
+from typing import BinaryIO
 
 import boto3
 import httpx
@@ -17,6 +18,17 @@ import httpx
 SERVER_DIRECTORY = Path(__file__).parent.parent
 START_TIMEOUT_SECONDS = 60
 PRODUCTION_APP = "kiem.main:create_production_app"
+# The options of the Dockerfile's command.
+UVICORN_OPTIONS = (
+    "--lifespan=on",
+    "--log-level=warning",
+    "--no-access-log",
+    "--no-server-header",
+    "--timeout-worker-healthcheck=15",
+    "--timeout-graceful-shutdown=20",
+    "--ws-max-size=4096",
+    "--ws-per-message-deflate=false",
+)
 
 
 @dataclass(frozen=True)
@@ -62,15 +74,22 @@ def create_temporary_bucket() -> Iterator[str]:
 
 @contextmanager
 def run_server(
-    environment: Mapping[str, str], *, app: str = PRODUCTION_APP, worker_count: int = 1
+    environment: Mapping[str, str],
+    *,
+    app: str = PRODUCTION_APP,
+    worker_count: int = 1,
+    log_file: BinaryIO | None = None,
 ) -> Iterator[RunningServer]:
-    """Start Uvicorn with the production options, and wait until it is ready."""
+    """Start Uvicorn and wait until it is ready. Without `log_file`, only stderr is shown."""
     port = find_free_port()
-    command = [sys.executable, "-m", "uvicorn", "--factory", app, "--no-access-log"]
-    command += ["--lifespan=on", "--ws-max-size=4096", "--ws-per-message-deflate=false"]
-    command += [f"--port={port}", f"--workers={worker_count}", "--log-level=warning"]
+    command = [sys.executable, "-m", "uvicorn", "--factory", app, *UVICORN_OPTIONS]
+    command += [f"--port={port}", f"--workers={worker_count}"]
     with subprocess.Popen(  # noqa: S603 - the arguments are constants and numbers
-        command, cwd=SERVER_DIRECTORY, env=environment, stdout=subprocess.DEVNULL
+        command,
+        cwd=SERVER_DIRECTORY,
+        env=environment,
+        stdout=log_file or subprocess.DEVNULL,
+        stderr=log_file,
     ) as process:
         try:
             url = f"http://127.0.0.1:{port}"
