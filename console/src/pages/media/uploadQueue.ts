@@ -47,8 +47,10 @@ export function createUploadQueue(sendFile: (request: UploadRequest) => Promise<
 
   async function sendUpload({ id, file }: Upload): Promise<void> {
     const controller = new AbortController();
+    let isSettled = false;
+    // A server can refuse a file before its body is sent, so progress can follow the response.
     function onProgress(progress: number): void {
-      setState(id, { status: 'uploading', progress, controller });
+      if (!isSettled) setState(id, { status: 'uploading', progress, controller });
     }
 
     const response = sendFile({ id, file, signal: controller.signal, onProgress });
@@ -57,6 +59,7 @@ export function createUploadQueue(sendFile: (request: UploadRequest) => Promise<
       () => ({ status: 'done' }),
       (error: unknown) => ({ status: 'failed', errorCode: getErrorCode(error) }),
     );
+    isSettled = true;
     setState(id, finalState);
   }
 
