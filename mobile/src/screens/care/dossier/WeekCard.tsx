@@ -19,7 +19,7 @@ interface WeekCardProps {
 }
 
 /** The longest week text that fits beside the picture in the display size. */
-const MAX_DISPLAY_LENGTH = 8;
+const MAX_DISPLAY_LENGTH = 7;
 
 export function WeekCard({ dossier, onPress }: WeekCardProps) {
   const { t } = useTranslation();
@@ -47,7 +47,7 @@ export function WeekCard({ dossier, onPress }: WeekCardProps) {
         {!isCompact && (
           <Illustration
             source={ILLUSTRATIONS[`trimester${trimester}`]}
-            width={isNarrow ? 88 : 112}
+            width={isNarrow ? 76 : 112}
             style={styles.illustration}
           />
         )}
