@@ -169,6 +169,15 @@ test.describe('an appointment that a colleague changed meanwhile', () => {
       .toMatchObject([{ location: 'Room 2', note: NOTE }]);
   });
 
+  test('still asks before closing after the merge', async ({ page }) => {
+    await page.getByRole('button', { name: 'Keep my changes' }).click();
+    await expect(page.getByLabel('Location')).toHaveValue('Room 2');
+
+    await page.keyboard.press('Escape');
+
+    await expect(page.getByRole('alertdialog')).toContainText('Discard your changes?');
+  });
+
   test('can be replaced by their version', async ({ page }) => {
     await page.getByRole('button', { name: 'Use their version' }).click();
 

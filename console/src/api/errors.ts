@@ -22,7 +22,8 @@ export async function readApiError(response: Response): Promise<ApiError> {
   if (response.headers.get('Content-Type') !== 'application/json') {
     return new ApiError('service_unavailable');
   }
-  const { code, fields }: Schema<'ErrorResponse'> = await response.json();
+  // The OpenAPI file declares this schema for every 4xx and 5xx response.
+  const { code, fields } = (await response.json()) as Schema<'ErrorResponse'>;
   return new ApiError(code, fields);
 }
 

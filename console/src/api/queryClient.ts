@@ -30,5 +30,5 @@ export function refreshQueries(): Promise<void> {
 
 /** Fetches `query` from the server, whatever the cache holds. */
 export function fetchLatest<Data>(query: ReturnType<typeof createApiQuery<Data>>): Promise<Data> {
-  return queryClient.fetchQuery({ ...query, staleTime: 0 });
+  return queryClient.query({ ...query, staleTime: 0 });
 }

@@ -7,15 +7,15 @@ import {
   UsersRound,
 } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
-import { Link, NavLink, useNavigate } from 'react-router';
+import { Link, NavLink } from 'react-router';
 import { Avatar } from '@/components/ui/Avatar';
 import { IconButton } from '@/components/ui/Button';
-import { Select } from '@/components/ui/Select';
 import { getPracticeRoute } from '@/routePaths';
 import { useMembership, useUser } from '@/session/contexts';
 import { signOut } from '@/session/sessionLifecycle';
 import { Brand } from './Brand';
 import { LanguageButton } from './LanguageButton';
+import { PracticeSwitcher } from './PracticeSwitcher';
 
 const CARE_LINKS = [
   { page: 'agenda', icon: CalendarDays },
@@ -30,7 +30,6 @@ const ADMIN_LINKS = [
 
 export function Sidebar() {
   const { t } = useTranslation();
-  const navigate = useNavigate();
   const { memberships } = useUser();
   const { practiceId, practiceName, name, role } = useMembership();
   const links = role === 'admin' ? [...CARE_LINKS, ...ADMIN_LINKS] : CARE_LINKS;
@@ -41,17 +40,7 @@ export function Sidebar() {
       <div className="px-1.5">
         <Brand caption={hasSeveralPractices ? undefined : practiceName} />
       </div>
-      {hasSeveralPractices && (
-        <Select
-          aria-label={t('navigation.practice')}
-          value={practiceId}
-          options={memberships.map((membership) => ({
-            value: membership.practiceId,
-            label: membership.practiceName,
-          }))}
-          onChange={(event) => void navigate(getPracticeRoute(event.target.value))}
-        />
-      )}
+      {hasSeveralPractices && <PracticeSwitcher />}
       <nav aria-label={t('navigation.label')} className="mt-1 flex-1 space-y-1">
         {links.map(({ page, icon: Icon }) => (
           <NavLink
