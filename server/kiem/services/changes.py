@@ -70,5 +70,5 @@ async def mark_item_changed(
     )
     model = type(item)
     await context.db.execute(update(model).where(model.id == item.id).values(updated_at=changed_at))
-    if item.shared and item.deleted_at is None and dossier.archived_at is None:
+    if item.shared and item.deleted_at is None:
         await queue_change_push(context, dossier)

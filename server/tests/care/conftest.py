@@ -1,6 +1,9 @@
 from uuid import uuid4
 
 import pytest
+from sqlalchemy import select
+
+from kiem.models.user import DeviceToken, UserSession
 
 
 @pytest.fixture
@@ -62,3 +65,13 @@ def get_client_dossiers(api, scenario):
         return (await api.get("/dossiers", headers=scenario.client_headers)).json()
 
     return get
+
+
+@pytest.fixture
+async def device(factory, scenario):
+    [session] = await factory.fetch_all(
+        select(UserSession).where(UserSession.user_id == scenario.client.id)
+    )
+    return await factory.save(
+        DeviceToken(user_id=session.user_id, session_id=session.id, token="device", platform="ios")
+    )

@@ -1,10 +1,8 @@
 from datetime import timedelta
 
 import pytest
-from sqlalchemy import select
 
 from kiem.clock import get_now
-from kiem.models.user import DeviceToken, UserSession
 
 
 @pytest.fixture
@@ -14,16 +12,6 @@ def end_care(staff_api, scenario):
         return (await staff_api.post(f"{url}/end-of-care", json=body)).json()
 
     return end
-
-
-@pytest.fixture
-async def device(factory, scenario):
-    [session] = await factory.fetch_all(
-        select(UserSession).where(UserSession.user_id == scenario.client.id)
-    )
-    return await factory.save(
-        DeviceToken(user_id=session.user_id, session_id=session.id, token="device", platform="ios")
-    )
 
 
 async def test_client_sees_the_dossier_as_archived(end_care, get_client_dossiers):

@@ -15,6 +15,7 @@ UNREACHABLE_CHANGES = [
     ("client", {"push_enabled": False}),
     ("dossier", {"visible": False}),
     ("dossier", {"client_user_id": None}),
+    ("dossier", {"archived_at": get_now()}),
 ]
 
 
@@ -72,6 +73,20 @@ async def test_change_after_a_minute_makes_a_new_push(queue_push, deliver_messag
         await deliver_messages()
 
     assert len(inbox.messages) == 2
+
+
+async def test_push_that_was_never_sent_does_not_suppress_the_next(
+    queue_push, deliver_messages, factory, scenario, inbox
+):
+    await queue_push()
+    await factory.update(scenario.dossier, visible=False)
+    await deliver_messages()
+    await factory.update(scenario.dossier, visible=True)
+
+    await queue_push()
+    await deliver_messages()
+
+    assert len(inbox.messages) == 1
 
 
 async def test_changes_during_an_outage_make_one_push(queue_push, fetch_outbox):

@@ -40,6 +40,7 @@ from kiem.services.dossiers.invitations import revoke_misaddressed_invitation, s
 from kiem.services.dossiers.invite_state import INVITE_STATE, LATEST_INVITATION
 from kiem.services.dossiers.search import build_search_text
 from kiem.services.live import notify_client
+from kiem.services.messages.push import queue_change_push
 from kiem.services.sync import build_json_object
 
 CLIENT_VISIBLE_FIELDS = ["label", "given_name", "family_name", "start_date", "due_date"]
@@ -111,10 +112,13 @@ async def update_dossier(
     validate_fields(request, request.due_date)
     values = request.model_dump(exclude={"version"})
     affects_client = any(getattr(dossier, name) != values[name] for name in CLIENT_VISIBLE_FIELDS)
+    has_new_due_date = request.due_date != dossier.due_date
     assign_values(dossier, values)
     dossier.search_text = build_search_text(dossier)
     await revoke_misaddressed_invitation(context, staff, dossier)
     await mark_dossier_changed(context, dossier, affects_client=affects_client)
+    if has_new_due_date:
+        await queue_change_push(context, dossier)
     activity = Activity(AuditAction.UPDATE, AuditObjectType.DOSSIER, dossier.id)
     await record_activity(context, staff, activity)
 
@@ -128,5 +132,7 @@ async def set_visibility(
         await notify_client(context, dossier.client_user_id)
     dossier.visible = visible
     await mark_dossier_changed(context, dossier, affects_client=False)
+    if visible:
+        await queue_change_push(context, dossier)
     action = AuditAction.SHARE if visible else AuditAction.UNSHARE
     await record_activity(context, staff, Activity(action, AuditObjectType.DOSSIER, dossier.id))

@@ -29,7 +29,7 @@ def select_reachable_devices() -> Select[UUID, str, DevicePlatform, Language]:
         select(DeviceToken.id, DeviceToken.token, DeviceToken.platform, User.language)
         .join(User, User.id == DeviceToken.user_id)
         .join(Dossier, Dossier.client_user_id == User.id)
-        .where(User.push_enabled, Dossier.visible)
+        .where(User.push_enabled, Dossier.visible, Dossier.archived_at.is_(None))
     )
 
 
@@ -40,7 +40,6 @@ def build_reminder_condition() -> ColumnElement[bool]:
         Appointment.shared,
         Appointment.status == AppointmentStatus.PLANNED,
         Appointment.deleted_at.is_(None),
-        Dossier.archived_at.is_(None),
     )
 
 
@@ -58,7 +57,10 @@ async def queue_change_push(context: Context, dossier: Dossier) -> None:
         OutboxMessage.appointment_id.is_(None),
         or_(
             OutboxMessage.status == MessageStatus.PENDING,
-            OutboxMessage.queued_at > now - CHANGE_PUSH_INTERVAL,
+            and_(
+                OutboxMessage.status == MessageStatus.SENT,
+                OutboxMessage.queued_at > now - CHANGE_PUSH_INTERVAL,
+            ),
         ),
     )
     devices = await context.db.execute(
