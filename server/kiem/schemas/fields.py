@@ -22,8 +22,14 @@ def create_field_error(code: FieldErrorCode) -> PydanticCustomError:
     return PydanticCustomError(code.value, code.value)
 
 
-def normalize_text(text: str) -> str:
-    text = unicodedata.normalize("NFC", text).replace("\r\n", "\n").strip()
+def normalize_text(value: object) -> object:
+    """Runs before the length check, because normalization can shorten or lengthen a text."""
+    if not isinstance(value, str):
+        return value
+    return unicodedata.normalize("NFC", value).replace("\r\n", "\n").strip()
+
+
+def reject_control_characters(text: str) -> str:
     if any(unicodedata.category(char) == "Cc" and not char.isspace() for char in text):
         raise create_field_error(FieldErrorCode.INVALID_CHARACTERS)
     return text
@@ -36,7 +42,7 @@ def reject_nul(text: str) -> str:
 
 
 def normalize_line(text: str) -> str:
-    return " ".join(normalize_text(text).split())
+    return " ".join(reject_control_characters(text).split())
 
 
 def require_text(text: str) -> str:
@@ -77,9 +83,19 @@ def convert_blank_to_none(value: object) -> object:
 
 
 # A length constraint also makes Pydantic refuse lone surrogates, which PostgreSQL cannot store.
-Line = Annotated[str, StringConstraints(max_length=200), AfterValidator(normalize_line)]
+Line = Annotated[
+    str,
+    StringConstraints(max_length=200),
+    BeforeValidator(normalize_text),
+    AfterValidator(normalize_line),
+]
 Name = Annotated[Line, AfterValidator(require_text)]
-Text = Annotated[str, StringConstraints(max_length=2000), AfterValidator(normalize_text)]
+Text = Annotated[
+    str,
+    StringConstraints(max_length=2000),
+    BeforeValidator(normalize_text),
+    AfterValidator(reject_control_characters),
+]
 RequiredText = Annotated[Text, AfterValidator(require_text)]
 Email = Annotated[str, StringConstraints(max_length=254), AfterValidator(normalize_email)]
 Phone = Annotated[str, StringConstraints(max_length=40), AfterValidator(normalize_phone)]

@@ -67,5 +67,4 @@ class DeviceRegistration(ApiModel):
 
 class FeedbackCreate(ApiModel):
     kind: FeedbackKind
-    # Checked again after Unicode normalization, which can lengthen a text.
-    body: Annotated[RequiredText, Field(max_length=2000)]
+    body: RequiredText
