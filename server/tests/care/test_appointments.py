@@ -131,3 +131,42 @@ async def test_several_items_are_shared_at_once(staff_api, scenario, factory, sy
     )
 
     assert sorted((await sync_appointments()).json()["ids"]) == sorted(ids)
+
+
+async def test_appointment_that_is_shared_again_does_not_show_as_moved(
+    appointment, edit_appointment, sync_appointments
+):
+    moved = await edit_appointment(appointment, startsAt="2099-01-15T09:00:00Z")
+    hidden = await edit_appointment(moved, shared=False)
+
+    await edit_appointment(hidden, shared=True)
+
+    [item] = (await sync_appointments()).json()["items"]
+    assert item["previousStartsAt"] is None
+
+
+async def test_move_before_the_invite_is_accepted_does_not_show_as_moved(
+    appointment, edit_appointment, sync_appointments, factory, scenario
+):
+    await factory.update(scenario.dossier, client_user_id=None)
+    await edit_appointment(appointment, startsAt="2099-01-15T09:00:00Z")
+
+    await factory.update(scenario.dossier, client_user_id=scenario.client.id)
+
+    [item] = (await sync_appointments()).json()["items"]
+    assert item["previousStartsAt"] is None
+
+
+async def test_retried_create_of_a_deleted_appointment_is_refused(
+    staff_api, appointments_url, appointment, appointment_body
+):
+    await staff_api.delete(f"{appointments_url}/{appointment['id']}")
+
+    response = await staff_api.post(appointments_url, json=appointment_body)
+
+    assert response.status_code == 409
+
+
+@pytest.mark.parametrize("note", ["e\u0301" * 2000, "a\r\n" * 999 + "ab"], ids=["nfd", "crlf"])
+async def test_note_length_is_counted_after_normalization(appointment, edit_appointment, note):
+    assert len((await edit_appointment(appointment, note=note))["note"]) == 2000

@@ -38,7 +38,11 @@ def describe_activity(
 async def create_appointment(
     context: Context, staff: Staff, dossier: Dossier, request: AppointmentCreate
 ) -> Appointment:
-    values = get_editable_values(request) | {"dossier_id": dossier.id, "shared": request.shared}
+    values = get_editable_values(request) | {
+        "dossier_id": dossier.id,
+        "shared": request.shared,
+        "deleted_at": None,
+    }
     if retried_appointment := await find_retried_row(context, Appointment, request.id, values):
         return retried_appointment
 
@@ -62,7 +66,8 @@ async def update_appointment(
     if not request.shared:
         await apply_sharing(context, staff, dossier, appointment, shared=False)
     if request.starts_at != appointment.starts_at:
-        appointment.previous_starts_at = appointment.starts_at if appointment.shared else None
+        has_reached_client = appointment.shared and dossier.client_user_id is not None
+        appointment.previous_starts_at = appointment.starts_at if has_reached_client else None
     assign_values(appointment, get_editable_values(request))
     if context.db.is_modified(appointment):
         await mark_item_changed(context, dossier, appointment)

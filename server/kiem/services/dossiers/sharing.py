@@ -42,6 +42,9 @@ async def apply_sharing(
         return
     item.shared = shared
     item.shared_at = get_now() if shared else None
+    if isinstance(item, Appointment):
+        # It leaves or enters the client's list, so she has no earlier time to compare with.
+        item.previous_starts_at = None
     await mark_item_changed(context, dossier, item, was_shared=not shared)
     action = AuditAction.SHARE if shared else AuditAction.UNSHARE
     activity = Activity(action, OBJECT_TYPES[type(item)], dossier.id, item.id)
