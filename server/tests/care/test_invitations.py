@@ -129,3 +129,9 @@ async def test_archived_dossier_can_be_invited(invite, factory, dossier):
     await factory.update(dossier, archived_at=get_now())
 
     assert (await invite()).json()["inviteState"] == "sending"
+
+
+async def test_resending_is_rate_limited(invite):
+    responses = [await invite() for _ in range(11)]
+
+    assert [response.status_code for response in responses] == 10 * [200] + [429]

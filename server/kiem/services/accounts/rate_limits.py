@@ -32,6 +32,7 @@ PASSWORD_CHECKS_BY_ACCOUNT = RateLimit("password_checks_by_account", parse("30 p
 RESETS_BY_NETWORK = RateLimit("resets_by_network", parse("30 per 15 minutes"))
 RESET_MAILS_BY_ACCOUNT = RateLimit("reset_mails_by_account", parse("3 per 15 minutes"))
 INVITES_BY_NETWORK = RateLimit("invites_by_network", parse("100 per 15 minutes"))
+INVITATIONS_BY_DOSSIER = RateLimit("invitations_by_dossier", parse("10 per hour"))
 STAFF_INVITATIONS_BY_PRACTICE = RateLimit("staff_invitations_by_practice", parse("50 per hour"))
 FEEDBACK_BY_ACCOUNT = RateLimit("feedback_by_account", parse("10 per hour"))
 FEEDBACK_BY_NETWORK = RateLimit("feedback_by_network", parse("50 per hour"))

@@ -11,6 +11,7 @@ from kiem.models.audit import AuditAction, AuditObjectType
 from kiem.models.dossier import Dossier
 from kiem.models.invitation import Invitation, InvitationChannel, InvitationStatus
 from kiem.models.practice import Practice, Staff
+from kiem.services.accounts.rate_limits import INVITATIONS_BY_DOSSIER, enforce_rate_limit
 from kiem.services.changes import mark_dossier_changed
 from kiem.services.live import notify_client
 from kiem.services.messages.mail import queue_client_invitation
@@ -30,6 +31,7 @@ async def send_invitation(
     target = get_invitation_target(dossier, channel)
     if target is None:
         raise ApiError(ErrorCode.CONTACT_MISSING, f"dossier has no address for channel {channel}")
+    await enforce_rate_limit(context, INVITATIONS_BY_DOSSIER, dossier.id)
     await revoke_invitation(context, staff, dossier)
 
     code = generate_invite_code()

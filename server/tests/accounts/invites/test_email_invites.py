@@ -195,3 +195,12 @@ async def test_acceptance_and_reuse_are_in_the_log_of_the_practice(api, factory,
         ("success", EMAIL, "accepted"),
         ("denied", "", "invite_invalid"),
     ]
+
+
+async def test_hidden_dossier_is_linked_and_stays_hidden(api, user, headers, factory, dossier):
+    await factory.update(dossier, visible=False)
+
+    await post_accept_signed_in(api, headers)
+
+    assert await fetch_client_id(factory, dossier) == user.id
+    assert (await api.get("/dossiers", headers=headers)).json() == []
