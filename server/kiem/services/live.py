@@ -8,12 +8,13 @@ from uuid import UUID
 
 import asyncpg
 import structlog
-from sqlalchemy import ARRAY, Uuid, any_, func, literal, select
+from sqlalchemy import ARRAY, Text, Uuid, any_, cast, func, literal, select
 from sqlalchemy.exc import SQLAlchemyError
 
 from kiem.access.sessions import IS_SESSION_ACTIVE
 from kiem.context import Context, Resources
 from kiem.database import CONNECT_TIMEOUT_SECONDS
+from kiem.models.dossier import Dossier
 from kiem.models.user import UserSession
 from kiem.tokens import AccessClaims
 
@@ -29,6 +30,15 @@ logger = structlog.get_logger()
 async def notify_client(context: Context, user_id: UUID) -> None:
     """Tell the user's open apps to sync, once the context's transaction commits."""
     await context.db.execute(select(func.pg_notify(SYNC_CHANNEL, str(user_id))))
+
+
+async def notify_practice_clients(context: Context, practice_id: UUID) -> None:
+    """Like `notify_client`, for each client who sees a dossier of the practice."""
+    await context.db.execute(
+        select(func.pg_notify(SYNC_CHANNEL, cast(Dossier.client_user_id, Text))).where(
+            Dossier.practice_id == practice_id, Dossier.visible, Dossier.client_user_id.is_not(None)
+        )
+    )
 
 
 async def notify_sessions_ended(context: Context, user_id: UUID) -> None:

@@ -9,6 +9,7 @@ from kiem.models.dossier import Dossier
 from kiem.models.practice import Practice, Staff
 from kiem.schemas.practices import PracticeUpdate
 from kiem.services.changes import assign_values, check_version
+from kiem.services.live import notify_practice_clients
 
 
 async def get_client_practice(context: Context, caller: Caller, practice_id: UUID) -> Practice:
@@ -34,6 +35,7 @@ async def update_practice(context: Context, admin: Staff, request: PracticeUpdat
         practice.lat = practice.lng = None
     assign_values(practice, request.model_dump(exclude={"version"}))
     await context.db.flush()
+    await notify_practice_clients(context, practice.id)
     activity = Activity(AuditAction.UPDATE, AuditObjectType.PRACTICE, object_id=practice.id)
     await record_activity(context, admin, activity)
     return practice

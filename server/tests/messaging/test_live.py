@@ -152,3 +152,12 @@ async def test_open_sockets_hold_no_pooled_connection(
     await run_service(notify_client, scenario.client.id)
 
     assert [await receive_event(websocket) for websocket in sockets] == [SYNC] * socket_count
+
+
+async def test_practice_edit_reaches_its_clients(websocket, api, factory, scenario):
+    headers = await factory.create_admin_headers(scenario.practice)
+    practice = (await api.get(scenario.practice_url, headers=headers)).json()
+
+    await api.put(scenario.practice_url, json=practice | {"name": "De Eik"}, headers=headers)
+
+    assert await receive_event(websocket) == SYNC
