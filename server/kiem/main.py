@@ -17,7 +17,9 @@ from kiem.http.security_headers import SecurityHeadersMiddleware
 from kiem.logs import configure_logging, forward_library_logs
 from kiem.routes.api import create_api
 from kiem.services.live import LiveHub
+from kiem.services.messages.delivery import deliver_due_messages
 from kiem.settings import ProductionSettings, Settings
+from kiem.tasks.runner import create_job_runner
 
 
 def create_app(settings: Settings, gateways: Gateways) -> FastAPI:
@@ -34,7 +36,7 @@ def create_app(settings: Settings, gateways: Gateways) -> FastAPI:
     app.state.resources = resources
     app.state.live_hub = live_hub
     add_error_handlers(app)
-    app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(BodyLimitMiddleware, settings=settings)
     app.add_middleware(RequestLogMiddleware)
     app.add_middleware(SecurityHeadersMiddleware, media_origin=settings.s3_public_url)
     app.mount("/static", StaticFiles(packages=[("kiem", "static")]))
@@ -46,7 +48,12 @@ def create_app(settings: Settings, gateways: Gateways) -> FastAPI:
 def create_production_app() -> FastAPI:
     configure_logging()
     settings = ProductionSettings()
-    app = create_app(settings, create_production_gateways(settings))
+    run_job = create_job_runner(
+        lambda: Resources(settings, create_production_gateways(settings), Database(settings))
+    )
+    # Without Redis no worker gets a task, and a client would wait in vain for her sign-in code.
+    gateways = create_production_gateways(settings, lambda: run_job(deliver_due_messages))
+    app = create_app(settings, gateways)
     # Last, so that a configuration error is still printed with its message.
     forward_library_logs()
     return app

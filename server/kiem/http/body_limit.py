@@ -1,9 +1,12 @@
 """Refuses oversized bodies. Starlette's own limit answers in plain text, not `ErrorResponse`."""
 
+from fastapi.security.utils import get_authorization_scheme_param
 from starlette.datastructures import Headers
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
 from kiem.errors import ApiError, ErrorCode
+from kiem.settings import Settings
+from kiem.tokens import decode_access_token
 
 JSON_MAX_BYTES = 64 * 1024
 UPLOAD_MAX_BYTES = 20 * 1024 * 1024
@@ -11,8 +14,9 @@ UPLOAD_PATH_SUFFIXES = ("/images", "/documents")
 
 
 class BodyLimitMiddleware:
-    def __init__(self, app: ASGIApp) -> None:
+    def __init__(self, app: ASGIApp, settings: Settings) -> None:
         self.app = app
+        self.settings = settings
 
     async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
         if scope["type"] != "http":
@@ -23,13 +27,22 @@ class BodyLimitMiddleware:
 
         async def receive_within_limit() -> Message:
             nonlocal received_bytes
-            check_body_size(scope, int(Headers(scope=scope).get("content-length", 0)))
+            if received_bytes == 0:
+                self._check_headers(scope)
             message = await receive()
             received_bytes += len(message.get("body", b""))
             check_body_size(scope, received_bytes)
             return message
 
         await self.app(scope, receive_within_limit, send)
+
+    def _check_headers(self, scope: Scope) -> None:
+        headers = Headers(scope=scope)
+        check_body_size(scope, int(headers.get("content-length", 0)))
+        # FastAPI reads a body before it runs the route's dependencies, authentication included.
+        if scope["path"].endswith(UPLOAD_PATH_SUFFIXES):
+            _, access_token = get_authorization_scheme_param(headers.get("authorization"))
+            decode_access_token(self.settings, access_token)
 
 
 def check_body_size(scope: Scope, byte_count: int) -> None:

@@ -37,6 +37,32 @@ def pause_upload(monkeypatch, storage):
     return pause
 
 
+@pytest.fixture
+def start_upload(staff):
+    """Announce a body of `byte_count`; return the error code and the chunks that were read."""
+
+    async def start(headers, byte_count):
+        sent_chunks = []
+
+        async def generate_body():
+            sent_chunks.append(b"--boundary")
+            yield sent_chunks[-1]
+
+        headers = headers | {
+            "Content-Type": "multipart/form-data; boundary=boundary",
+            "Content-Length": str(byte_count),
+        }
+        response = await staff.send("POST", "/documents", content=generate_body(), headers=headers)
+        return response.json()["code"], sent_chunks
+
+    return start
+
+
+@pytest.fixture
+def count_stored_files(storage):
+    return lambda: sum(len(page) for page in storage.list_objects())
+
+
 @pytest.mark.parametrize("file_name", ["ECHO.JPG", "echo.jpeg", "echo.pdf", "echo", "超声 1.png"])
 async def test_type_is_read_from_the_content(staff, file_name):
     study = await staff.create_study()
@@ -87,21 +113,34 @@ async def test_document_over_20_mb_is_refused(staff):
     assert response.json()["code"] == "file_too_large"
 
 
-async def test_oversized_upload_is_refused_before_its_body_is_read(staff, scenario):
-    sent_chunks = []
+async def test_oversized_upload_is_refused_before_its_body_is_read(start_upload, scenario):
+    result = await start_upload(scenario.staff_headers, 10 * UPLOAD_MAX_BYTES)
 
-    async def generate_body():
-        sent_chunks.append(b"--boundary")
-        yield sent_chunks[-1]
+    assert result == ("file_too_large", [])
 
-    headers = scenario.staff_headers | {
-        "Content-Type": "multipart/form-data; boundary=boundary",
-        "Content-Length": str(10 * UPLOAD_MAX_BYTES),
-    }
 
-    response = await staff.send("POST", "/documents", content=generate_body(), headers=headers)
+@pytest.mark.parametrize("headers", [{}, {"Authorization": "Bearer invalid"}])
+async def test_anonymous_upload_is_refused_before_its_body_is_read(start_upload, headers):
+    assert await start_upload(headers, UPLOAD_MAX_BYTES) == ("unauthenticated", [])
 
-    assert (response.json()["code"], sent_chunks) == ("file_too_large", [])
+
+async def test_retried_image_upload_leaves_no_second_copy(staff, count_stored_files):
+    study = await staff.create_study()
+    image = await staff.create_image(study)
+    expected_count = count_stored_files()
+
+    await staff.create_image(study, id=image["id"])
+
+    assert count_stored_files() == expected_count
+
+
+async def test_retried_document_upload_leaves_no_second_copy(staff, count_stored_files):
+    document = await staff.create_document()
+    expected_count = count_stored_files()
+
+    await staff.create_document(id=document["id"])
+
+    assert count_stored_files() == expected_count
 
 
 async def test_concurrent_retries_create_one_image(staff):

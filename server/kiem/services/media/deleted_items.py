@@ -2,22 +2,18 @@
 
 from uuid import UUID
 
-import structlog
 from sqlalchemy import delete, select
 
 from kiem.access.audit import Activity, record_activity
 from kiem.access.staff import lock_staff_dossier, read_staff_dossier
 from kiem.context import Context
 from kiem.errors import ApiError, ErrorCode
-from kiem.gateways.storage import StorageError
 from kiem.models.audit import AuditAction, AuditObjectType
 from kiem.models.dossier import Dossier
 from kiem.models.media import Document, ScanImage, ScanStudy
 from kiem.models.practice import Staff
 from kiem.schemas.media import DeletedItem
-from kiem.services.media.threads import run_storage_call
-
-logger = structlog.get_logger()
+from kiem.services.media.stored_files import delete_files
 
 
 async def list_deleted_items(context: Context, admin: Staff, dossier_id: UUID) -> list[DeletedItem]:
@@ -38,11 +34,7 @@ async def purge_item(context: Context, admin: Staff, dossier_id: UUID, item_id: 
     await record_activity(context, admin, activity)
     # Committed first, so that no file is destroyed without its audit event.
     await context.db.commit()
-    try:
-        for key in keys:
-            await run_storage_call(context.gateways.storage.delete_object, key)
-    except StorageError:
-        logger.warning("purged_files_left_for_orphan_cleanup", item_id=str(item_id))
+    await delete_files(context.gateways.storage, keys)
 
 
 async def _fetch_deleted_items(context: Context, dossier: Dossier) -> list[DeletedItem]:

@@ -20,7 +20,7 @@ from kiem.schemas.documents import DocumentUpdate, DocumentUpload
 from kiem.services.changes import assign_values, check_version, find_retried_row, mark_item_changed
 from kiem.services.media.file_names import normalize_upload_name
 from kiem.services.media.pdf_inspection import count_pdf_pages
-from kiem.services.media.stored_files import check_upload_size, store_file
+from kiem.services.media.stored_files import check_upload_size, delete_files, store_file
 from kiem.services.media.threads import run_decoder
 
 
@@ -52,6 +52,8 @@ async def add_document(
         "deleted_at": None,
     }
     if existing_document := await find_retried_row(context, Document, upload.id, values):
+        await context.db.commit()
+        await delete_files(context.gateways.storage, [storage_key])
         return existing_document
     document = Document(storage_key=storage_key, **values)
     context.db.add(document)

@@ -17,7 +17,7 @@ from kiem.schemas.media import FileUpload
 from kiem.services.changes import find_retried_row, mark_item_changed
 from kiem.services.media.file_names import normalize_upload_name
 from kiem.services.media.image_processing import process_image
-from kiem.services.media.stored_files import check_upload_size, store_image
+from kiem.services.media.stored_files import check_upload_size, delete_files, store_image
 from kiem.services.media.threads import run_decoder
 
 
@@ -41,6 +41,9 @@ async def add_image(
     dossier, study = await _lock_study(context, staff, dossier_id, study_id)
     values["bytes"] = image.bytes
     if existing_image := await find_retried_row(context, ScanImage, upload.id, values):
+        await context.db.commit()
+        duplicate_keys = [image.original_key, image.storage_key, image.thumbnail_key]
+        await delete_files(context.gateways.storage, duplicate_keys)
         return existing_image
     context.db.add(image)
     await _record_change(context, staff, dossier, study, image, AuditAction.CREATE)

@@ -1,4 +1,4 @@
-"""Deletes the files that a failed or repeated upload, or a purge, left without a row."""
+"""Deletes the files that a failed upload or a storage outage left without a row."""
 
 from datetime import timedelta
 

@@ -5,19 +5,23 @@ Files are written before their row, so a failure leaves at most a file without a
 
 import re
 import secrets
+from collections.abc import Iterable
 from io import BytesIO
 from typing import BinaryIO
 
+import structlog
 from fastapi import UploadFile
 
 from kiem.errors import ApiError, ErrorCode
-from kiem.gateways.storage import StorageGateway
+from kiem.gateways.storage import StorageError, StorageGateway
 from kiem.http.body_limit import UPLOAD_MAX_BYTES
 from kiem.models.media import ScanImage
 from kiem.services.media.image_processing import ProcessedImage
 from kiem.services.media.threads import run_storage_call
 
 KEY_PATTERN = re.compile(r"[0-9a-f]{32}\.(jpg|png|pdf)")
+
+logger = structlog.get_logger()
 
 
 def check_upload_size(upload: UploadFile) -> None:
@@ -47,3 +51,12 @@ async def store_image(
         bytes=len(processed.content),
         **columns,
     )
+
+
+async def delete_files(storage: StorageGateway, keys: Iterable[str]) -> None:
+    """Delete files that have no row. During a storage outage they are left to the clean-up."""
+    try:
+        for key in keys:
+            await run_storage_call(storage.delete_object, key)
+    except StorageError:
+        logger.warning("files_left_for_orphan_cleanup")
