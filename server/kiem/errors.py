@@ -28,7 +28,6 @@ class ErrorCode(StrEnum):
     ALREADY_STAFF = "already_staff", 409
     LAST_ADMIN = "last_admin", 409
     INVALID_STATUS_CHANGE = "invalid_status_change", 409
-    DOSSIER_ARCHIVED = "dossier_archived", 409
     CONTACT_MISSING = "contact_missing", 409
     CHALLENGE_EXPIRED = "challenge_expired", 410
     INVITE_INVALID = "invite_invalid", 410

@@ -197,6 +197,18 @@ def test_photo_of_a_200_megapixel_camera_is_accepted():
 
 
 @pytest.mark.parametrize(
+    ("image_format", "options", "expected_width"),
+    [("JPEG", {"progressive": True}, 2040), ("PNG", {"compress_level": 1}, 4080)],
+)
+def test_converted_photo_of_a_50_megapixel_camera_is_accepted(
+    image_format, options, expected_width
+):
+    content = encode_image(Image.new("L", (8160, 6144)), image_format, **options)
+
+    assert process_content(content).width == expected_width
+
+
+@pytest.mark.parametrize(
     "content",
     [
         replace_jpeg_size(create_jpeg(), 20_000, 13_000),

@@ -15,7 +15,11 @@ from kiem.services.media.file_types import create_unsupported_file_error
 # The largest phone cameras write baseline JPEGs of 200 megapixels.
 MAX_PIXELS = 250_000_000
 # A PNG or progressive JPEG cannot be decoded at a reduced scale, so it has to fit in memory whole.
-MAX_DECODED_PIXELS = 32_000_000
+MAX_BUFFERED_PIXELS = 51_000_000
+# A progressive decoder holds 2 bytes for each sample. Above this size there is no memory left for a
+# full-size result, or for the fourth channel of CMYK.
+LARGE_PROGRESSIVE_PIXELS = 32_000_000
+LARGE_PROGRESSIVE_MIN_EDGE = 1500
 # The texture size that every phone's GPU can draw.
 MAX_EDGE = 4096
 THUMBNAIL_MAX_EDGE = 480
@@ -79,17 +83,26 @@ def _decode_image(file: BinaryIO) -> Image.Image:
 def _configure_decoder(source: Image.Image) -> None:
     """Enforce the pixel limits from the header, and let a large JPEG decode at a reduced scale."""
     pixel_count = source.width * source.height
-    if max(source.size) > MAX_EDGE:
-        # The decoder scales by powers of two, which yields an edge from MAX_EDGE / 2 to MAX_EDGE.
-        scale = max(source.size) / (MAX_EDGE // 2)
-        source.draft(None, (math.ceil(source.width / scale), math.ceil(source.height / scale)))
-    decoded_pixel_count = pixel_count if source.info.get("progressive") else math.prod(source.size)
-    if pixel_count > MAX_PIXELS or decoded_pixel_count > MAX_DECODED_PIXELS:
+    if pixel_count > _get_pixel_limit(source):
         raise ApiError(
             ErrorCode.IMAGE_TOO_MANY_PIXELS,
-            f"image has {pixel_count} pixels; the limit is {MAX_PIXELS} for baseline JPEG "
-            f"and {MAX_DECODED_PIXELS} for PNG and progressive JPEG",
+            f"image has {pixel_count} pixels; the limit is {_get_pixel_limit(source)}",
         )
+    if max(source.size) > MAX_EDGE:
+        # The decoder scales by powers of two, which yields an edge of one to two times `min_edge`.
+        is_near_memory_limit = (
+            "progressive" in source.info and pixel_count > LARGE_PROGRESSIVE_PIXELS
+        )
+        min_edge = LARGE_PROGRESSIVE_MIN_EDGE if is_near_memory_limit else MAX_EDGE // 2
+        scale = max(source.size) / min_edge
+        source.draft(None, (math.ceil(source.width / scale), math.ceil(source.height / scale)))
+
+
+def _get_pixel_limit(source: Image.Image) -> int:
+    if "progressive" in source.info and source.mode == "CMYK":
+        return LARGE_PROGRESSIVE_PIXELS
+    is_buffered = source.format == "PNG" or "progressive" in source.info
+    return MAX_BUFFERED_PIXELS if is_buffered else MAX_PIXELS
 
 
 def _copy_pixels(source: Image.Image) -> Image.Image:
