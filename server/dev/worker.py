@@ -13,7 +13,9 @@ def run_worker() -> None:
     configure_logging()
     environment = DevelopmentEnvironment()
     app = create_celery_app(environment.broker_url, environment.create_resources)
-    Thread(target=Service(app).start, name="schedule", daemon=True).start()
+    # Without `scheduler_cls`, Service ignores the setting and writes a schedule file.
+    schedule = Service(app, scheduler_cls=app.conf.beat_scheduler)
+    Thread(target=schedule.start, name="schedule", daemon=True).start()
     app.worker_main(["--quiet", "worker", "--pool=solo"])
 
 
