@@ -3,23 +3,20 @@
 Each task is idempotent and periodic, so one that is lost with its worker needs no redelivery.
 """
 
-import asyncio
-from collections.abc import Awaitable, Callable
-from functools import cache
+from collections.abc import Callable
 
 from celery import Celery
 from celery.schedules import crontab
 
 from kiem.clock import PRACTICE_TIME_ZONE, get_now
-from kiem.context import Context, Resources, open_context
+from kiem.context import Context, Resources
 from kiem.gateways.task_queue import DELIVERY_TASK_NAME
 from kiem.services.accounts.cleanup import delete_expired_rows
 from kiem.services.media.orphans import delete_orphaned_files
 from kiem.services.messages.delivery import delete_finished_messages, deliver_due_messages
 from kiem.services.messages.push import queue_reminders
 from kiem.tasks.logs import configure_worker_logging
-
-Job = Callable[[Context], Awaitable[object]]
+from kiem.tasks.runner import Job, create_job_runner
 
 DELIVERY_INTERVAL_SECONDS = 10
 
@@ -52,23 +49,14 @@ def create_celery_app(broker_url: str, create_resources: Callable[[], Resources]
         },
     )
 
-    # Pooled connections belong to one process and one event loop: both are made after the fork.
-    @cache
-    def get_runtime() -> tuple[asyncio.Runner, Resources]:
-        return asyncio.Runner(), create_resources()
+    run_job = create_job_runner(create_resources)
 
     def register_task(name: str, job: Job) -> None:
         @app.task(name=name, shared=False)
         def run_task() -> None:
-            runner, resources = get_runtime()
-            runner.run(_run_job(resources, job))
+            run_job(job)
 
     for name, (job, _) in SCHEDULED_JOBS.items():
         register_task(name, job)
     configure_worker_logging()
     return app
-
-
-async def _run_job(resources: Resources, job: Job) -> None:
-    async with open_context(resources) as context:
-        await job(context)

@@ -3,11 +3,13 @@
 import os
 import pwd
 import signal
+import socket
 import subprocess
 from contextlib import contextmanager
 from pathlib import Path
 
 from dev.production_server import SERVER_DIRECTORY, find_free_port
+from tests.integration.waiting import wait_until
 
 CREATE_DATABASE_SCRIPT = SERVER_DIRECTORY.parent / "deploy" / "create-database.sql"
 DATABASE_PASSWORD = "test-only"
@@ -53,10 +55,18 @@ class RedisServer(ProcessGroup):
     """Keeps nothing across a restart."""
 
     def __init__(self):
-        port = find_free_port()
+        self._port = port = find_free_port()
         self.url = f"redis://127.0.0.1:{port}/0"
         command = ["redis-server", "--bind", "127.0.0.1", "--port", str(port), "--save", ""]
         super().__init__(command, subprocess.DEVNULL)
+
+    def start(self):
+        super().start()
+        wait_until(self._is_listening)
+
+    def _is_listening(self):
+        with socket.socket() as connection:
+            return connection.connect_ex(("127.0.0.1", self._port)) == 0
 
 
 class PostgresCluster(Service):
