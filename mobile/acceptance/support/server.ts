@@ -1,3 +1,4 @@
+import { Agent } from 'node:http';
 import { setTimeout as sleep } from 'node:timers/promises';
 
 import type { AxiosStatic } from 'axios';
@@ -12,10 +13,12 @@ const DELIVERY_TIMEOUT_MS = 20_000;
 const POLL_INTERVAL_MS = 100;
 const apiUrl = process.env.TEST_API_URL ?? '';
 const sendRequest = nodeAxios.getAdapter('http');
+// No keep-alive: the server closes an idle connection while Jest blocks on compiling a test file.
+const connection = { httpAgent: new Agent({ keepAlive: false }), proxy: false } as const;
 
 export function createServerClient(accessToken?: string) {
   const headers = accessToken ? { Authorization: `Bearer ${accessToken}` } : {};
-  return nodeAxios.create({ baseURL: apiUrl, headers, adapter: 'http', proxy: false });
+  return nodeAxios.create({ baseURL: apiUrl, headers, adapter: 'http', ...connection });
 }
 
 /** Returns the newest mail, SMS or push for `recipient` that has `text`, once there is one. */
@@ -43,7 +46,7 @@ export function createConnectedPhone({ hasLiveUpdates, ...options }: PhoneOption
   return createFakePhone(
     {
       apiUrl,
-      httpAdapter: (config) => sendRequest({ ...config, proxy: false }),
+      httpAdapter: (config) => sendRequest({ ...config, ...connection }),
       openSocket: hasLiveUpdates ? openWebSocket : openSilentSocket,
     },
     options,
