@@ -1,25 +1,8 @@
 import path from 'node:path';
 import { defineConfig } from '@playwright/test';
 import which from 'which';
-import { OUTPUT_DIRECTORY, SECOND_FACTOR_SERVER_URL, SERVER_URL } from './support/environment';
-
-const CONSOLE_DIRECTORY = path.join(OUTPUT_DIRECTORY, 'console');
-const BUILD_COMMAND = `npm run build --workspace console -- --outDir "${CONSOLE_DIRECTORY}" --emptyOutDir --logLevel warn`;
-
-function getServerCommand(url: string): string {
-  return `poetry -C server run python -m dev.test_server --port ${new URL(url).port} --console-directory "${CONSOLE_DIRECTORY}"`;
-}
-
-function createWebServer(url: string, command: string) {
-  return {
-    command,
-    url: `${url}/health/ready`,
-    cwd: '..',
-    timeout: 180_000,
-    // SIGTERM lets the server drop its temporary database.
-    gracefulShutdown: { signal: 'SIGTERM', timeout: 10_000 },
-  } as const;
-}
+import { OUTPUT_DIRECTORY, SERVER_URL } from './support/environment';
+import { createTestServers } from './support/webServers';
 
 export default defineConfig({
   testDir: 'specs',
@@ -40,12 +23,5 @@ export default defineConfig({
     screenshot: 'only-on-failure',
     launchOptions: { executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium') },
   },
-  // Playwright starts these in order, so the second one finds the build.
-  webServer: [
-    createWebServer(SERVER_URL, `${BUILD_COMMAND} && ${getServerCommand(SERVER_URL)}`),
-    createWebServer(
-      SECOND_FACTOR_SERVER_URL,
-      `${getServerCommand(SECOND_FACTOR_SERVER_URL)} --second-factor`,
-    ),
-  ],
+  webServer: createTestServers(),
 });
