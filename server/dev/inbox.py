@@ -22,7 +22,7 @@ class Inbox(Protocol):
     def add_message(self, message: InboxMessage) -> None: ...
 
     def find_messages(self, recipient: str | None = None) -> list[InboxMessage]:
-        """Returns the newest message first; all messages when `recipient` is None."""
+        """Return the newest message first; all messages when `recipient` is None."""
 
 
 class MemoryInbox:

@@ -14,8 +14,8 @@ from kiem.database import Database, migrate_database
 from kiem.errors import ApiError
 from kiem.gateways.production import create_production_gateways
 from kiem.models.user import Language
-from kiem.schemas.accounts.members import PracticeCreate
 from kiem.schemas.fields import Email
+from kiem.schemas.practices import PracticeCreate
 from kiem.services.accounts import operator
 from kiem.settings import ProductionSettings
 
@@ -24,7 +24,7 @@ RequiredOption = Annotated[str, typer.Option()]
 LanguageOption = Annotated[Language, typer.Option(help="Language of the invitation.")]
 
 
-def create_production_resources() -> Resources:
+def _create_production_resources() -> Resources:
     settings = ProductionSettings()
     return Resources(settings, create_production_gateways(settings), Database(settings))
 
@@ -34,7 +34,7 @@ app = typer.Typer(
     no_args_is_help=True,
     add_completion=False,
     pretty_exceptions_enable=False,
-    context_settings={"obj": create_production_resources},
+    context_settings={"obj": _create_production_resources},
 )
 
 

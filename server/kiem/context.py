@@ -43,3 +43,8 @@ async def open_context(
         await db.commit()
     if context.has_queued_messages:
         resources.gateways.task_queue.trigger_delivery()
+
+
+async def release_connection(context: Context) -> None:
+    """Commit, so that the slow work that follows holds no pooled connection or row lock."""
+    await context.db.commit()

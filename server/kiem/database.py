@@ -61,10 +61,10 @@ def _create_engine(settings: Settings, **options: bool | str) -> AsyncEngine:
     )
 
 
-def create_alembic_config(database_url: str) -> Config:
+def _create_alembic_config(database_url: str) -> Config:
     return Config(ALEMBIC_CONFIG_PATH, attributes={"database_url": database_url})
 
 
 def migrate_database(database_url: str) -> None:
     """Apply all migrations. Runs its own event loop, so call it outside one."""
-    command.upgrade(create_alembic_config(database_url), "head")
+    command.upgrade(_create_alembic_config(database_url), "head")

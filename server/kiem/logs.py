@@ -8,7 +8,7 @@ import structlog
 from structlog.typing import EventDict, WrappedLogger
 
 
-def replace_exception_with_location(_: WrappedLogger, __: str, event: EventDict) -> EventDict:
+def _replace_exception_with_location(_: WrappedLogger, __: str, event: EventDict) -> EventDict:
     """Log an exception's type and stack only: its message can quote an address or a row."""
     error = sys.exception() if event.pop("exc_info", None) else None
     if error is not None:
@@ -46,7 +46,7 @@ def configure_logging(level: int = logging.INFO) -> None:
             structlog.contextvars.merge_contextvars,
             structlog.processors.add_log_level,
             structlog.processors.TimeStamper(fmt="iso"),
-            replace_exception_with_location,
+            _replace_exception_with_location,
             structlog.processors.JSONRenderer(),
         ],
         wrapper_class=structlog.make_filtering_bound_logger(level),

@@ -53,13 +53,17 @@ class Caller:
         return Actor.from_client(self.user_id, self.email)
 
 
+def create_session_ended_error() -> ApiError:
+    return ApiError(ErrorCode.UNAUTHENTICATED, "session has ended")
+
+
 async def authenticate_caller(context: Context, claims: AccessClaims) -> Caller:
     """Check the session and mark it as used, without opening the request's transaction."""
     async with context.database.autocommit_engine.connect() as connection:
         result = await connection.execute(SELECT_ACTIVE_SESSION, {"session_id": claims.session_id})
         session = result.one_or_none()
         if session is None:
-            raise ApiError(ErrorCode.UNAUTHENTICATED, "session has ended")
+            raise create_session_ended_error()
         if get_now() - session.last_used_at > LAST_USED_RESOLUTION:
             # A locked row is skipped: waiting for it would hold a connection of the shared pool.
             unlocked_session = (

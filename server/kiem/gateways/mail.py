@@ -35,7 +35,7 @@ class SmtpMailGateway:
         password = settings.smtp_password
         try:
             await aiosmtplib.send(
-                build_mime_message(mail, sender=settings.mail_from),
+                _build_mime_message(mail, sender=settings.mail_from),
                 recipients=[mail.recipient],
                 hostname=settings.smtp_host,
                 port=settings.smtp_port,
@@ -56,7 +56,7 @@ class SmtpMailGateway:
             raise TemporaryDeliveryError(f"SMTP {type(error).__name__}") from error
 
 
-def build_mime_message(mail: Mail, *, sender: str) -> EmailMessage:
+def _build_mime_message(mail: Mail, *, sender: str) -> EmailMessage:
     message = EmailMessage()
     message["From"] = sender
     message["To"] = mail.recipient

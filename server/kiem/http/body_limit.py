@@ -31,21 +31,21 @@ class BodyLimitMiddleware:
                 self._check_headers(scope)
             message = await receive()
             received_bytes += len(message.get("body", b""))
-            check_body_size(scope, received_bytes)
+            _check_body_size(scope, received_bytes)
             return message
 
         await self.app(scope, receive_within_limit, send)
 
     def _check_headers(self, scope: Scope) -> None:
         headers = Headers(scope=scope)
-        check_body_size(scope, int(headers.get("content-length", 0)))
+        _check_body_size(scope, int(headers.get("content-length", 0)))
         # FastAPI reads a body before it runs the route's dependencies, authentication included.
         if scope["path"].endswith(UPLOAD_PATH_SUFFIXES):
             _, access_token = get_authorization_scheme_param(headers.get("authorization"))
             decode_access_token(self.settings, access_token)
 
 
-def check_body_size(scope: Scope, byte_count: int) -> None:
+def _check_body_size(scope: Scope, byte_count: int) -> None:
     if byte_count <= JSON_MAX_BYTES:
         return
     if not scope["path"].endswith(UPLOAD_PATH_SUFFIXES):

@@ -54,7 +54,9 @@ def add_error_handlers(app: FastAPI) -> None:
     @app.exception_handler(RequestValidationError)
     async def handle_validation_error(_: Request, error: RequestValidationError) -> Response:
         fields = {
-            get_field_name(item["loc"]): FIELD_ERROR_CODES.get(item["type"], FieldErrorCode.INVALID)
+            _get_field_name(item["loc"]): FIELD_ERROR_CODES.get(
+                item["type"], FieldErrorCode.INVALID
+            )
             for item in error.errors()
         }
         detail = "; ".join(f"{name}: {code}" for name, code in fields.items())
@@ -74,6 +76,6 @@ def add_error_handlers(app: FastAPI) -> None:
         return create_error_response(ApiError(ErrorCode.VERSION_CONFLICT, "row has changed"))
 
 
-def get_field_name(location: tuple[str | int, ...]) -> str:
+def _get_field_name(location: tuple[str | int, ...]) -> str:
     name = next(part for part in reversed(location) if isinstance(part, str))
     return to_camel(name) if "_" in name else name

@@ -4,7 +4,7 @@ from starlette.types import ASGIApp, Message, Receive, Scope, Send
 IMMUTABLE_PATH_PREFIX = "/console/assets/"
 
 
-def build_content_security_policy(media_origin: str) -> str:
+def _build_content_security_policy(media_origin: str) -> str:
     return "; ".join(
         [
             "default-src 'none'",
@@ -28,7 +28,7 @@ class SecurityHeadersMiddleware:
         self.app = app
         self.default_headers = {
             b"cache-control": b"no-store",
-            b"content-security-policy": build_content_security_policy(media_origin).encode(),
+            b"content-security-policy": _build_content_security_policy(media_origin).encode(),
             b"strict-transport-security": b"max-age=63072000",
             b"x-content-type-options": b"nosniff",
             b"referrer-policy": b"no-referrer",

@@ -33,13 +33,20 @@ class StaffPractice(PracticeDetails):
     version: int
 
 
-class PracticeUpdate(ApiModel):
-    version: Version
+class PracticeFields(ApiModel):
     name: Name
     street: Name
     postcode: Postcode
     city: Name
     phone: Phone
     email: Email
+
+
+class PracticeCreate(PracticeFields):
+    admin_email: Email
+
+
+class PracticeUpdate(PracticeFields):
+    version: Version
     urgent_phone: OptionalPhone = None
     when_to_call: OptionalText = None

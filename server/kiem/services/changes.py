@@ -6,15 +6,26 @@ from uuid import UUID
 
 from sqlalchemy import func, select, update
 
+from kiem.access.audit import Activity, record_activity
 from kiem.clock import get_now
 from kiem.context import Context
 from kiem.errors import ApiError, ErrorCode
+from kiem.models.appointment import Appointment
+from kiem.models.audit import AuditAction, AuditObjectType
 from kiem.models.base import Base, Versioned
 from kiem.models.dossier import Dossier, DossierItem
+from kiem.models.media import Document, ScanStudy
+from kiem.models.practice import Staff
 from kiem.services.live import notify_client
 from kiem.services.messages.push import queue_change_push
 
 Row = TypeVar("Row", bound=Base)
+
+OBJECT_TYPES = {
+    Appointment: AuditObjectType.APPOINTMENT,
+    ScanStudy: AuditObjectType.SCAN_STUDY,
+    Document: AuditObjectType.DOCUMENT,
+}
 
 
 def check_version(row: Versioned, expected_version: int) -> None:
@@ -64,7 +75,7 @@ async def mark_dossier_changed(
 async def mark_item_changed(
     context: Context, dossier: Dossier, item: DossierItem, *, was_shared: bool = False
 ) -> None:
-    """Call after creating, editing or deleting `item`. Pass `was_shared` when unsharing it."""
+    """Advance the `updated_at` of `item`, and notify the client if she sees or saw it."""
     changed_at = await mark_dossier_changed(
         context, dossier, affects_client=item.shared or was_shared
     )
@@ -72,3 +83,17 @@ async def mark_item_changed(
     await context.db.execute(update(model).where(model.id == item.id).values(updated_at=changed_at))
     if item.shared and item.deleted_at is None:
         await queue_change_push(context, dossier)
+
+
+async def record_item_change(
+    context: Context,
+    staff: Staff,
+    dossier: Dossier,
+    item: DossierItem,
+    action: AuditAction,
+    detail: str | None = None,
+) -> None:
+    """Call after applying `action` to `item`: mark it as changed and log the change."""
+    await mark_item_changed(context, dossier, item, was_shared=action == AuditAction.UNSHARE)
+    activity = Activity(action, OBJECT_TYPES[type(item)], dossier.id, item.id, detail)
+    await record_activity(context, staff, activity)

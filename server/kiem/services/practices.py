@@ -4,6 +4,7 @@ from kiem.access.audit import Activity, record_activity
 from kiem.access.client import refuse_client, select_client_dossiers
 from kiem.access.sessions import Caller
 from kiem.context import Context
+from kiem.errors import ApiError, ErrorCode
 from kiem.models.audit import AuditAction, AuditObjectType
 from kiem.models.dossier import Dossier
 from kiem.models.practice import Practice, Staff
@@ -38,4 +39,11 @@ async def update_practice(context: Context, admin: Staff, request: PracticeUpdat
     await notify_practice_clients(context, practice.id)
     activity = Activity(AuditAction.UPDATE, AuditObjectType.PRACTICE, object_id=practice.id)
     await record_activity(context, admin, activity)
+    return practice
+
+
+async def lock_practice(context: Context, practice_id: UUID) -> Practice:
+    practice = await context.db.get(Practice, practice_id, with_for_update={"key_share": True})
+    if practice is None:
+        raise ApiError(ErrorCode.NOT_FOUND, f"practice {practice_id} not found")
     return practice

@@ -14,7 +14,7 @@ from kiem.gateways.task_queue import DELIVERY_TASK_NAME
 from kiem.services.accounts.cleanup import delete_expired_rows
 from kiem.services.media.orphans import delete_orphaned_files
 from kiem.services.messages.delivery import delete_finished_messages, deliver_due_messages
-from kiem.services.messages.push import queue_reminders
+from kiem.services.messages.reminders import queue_reminders
 from kiem.tasks.logs import configure_worker_logging
 from kiem.tasks.runner import Job, create_job_runner
 

@@ -8,7 +8,6 @@ from kiem.services.messages import mail
 
 RECIPIENT = "sanne@example.org"
 PHONE = "+31612345678"
-CODE_FUNCTIONS = [mail.queue_sign_in_code, mail.queue_verification_code]
 
 
 @pytest.fixture
@@ -112,13 +111,14 @@ async def test_reset_mail_has_link_and_expiry_in_dutch_time(run_service, receive
     assert "Geldig tot 14:30 uur" in message.text
 
 
-@pytest.mark.parametrize("queue_code", CODE_FUNCTIONS)
+@pytest.mark.parametrize("purpose", ["sign_in_code", "verification_code"])
 @pytest.mark.parametrize(("channel", "recipient"), [("email", RECIPIENT), ("sms", PHONE)])
 async def test_code_is_in_the_text_and_not_in_the_subject(
-    run_service, receive_message, code_expiry, queue_code, channel, recipient
+    run_service, receive_message, code_expiry, purpose, channel, recipient
 ):
     await run_service(
-        queue_code,
+        mail.queue_code,
+        purpose,
         channel=channel,
         recipient=recipient,
         language="en",

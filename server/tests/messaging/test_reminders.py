@@ -5,7 +5,7 @@ import pytest
 import time_machine
 
 from kiem.clock import PRACTICE_TIME_ZONE
-from kiem.services.messages.push import queue_reminders
+from kiem.services.messages.reminders import queue_reminders
 
 
 def parse_local_time(text):

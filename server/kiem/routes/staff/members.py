@@ -4,7 +4,7 @@ from fastapi import APIRouter
 
 from kiem.routes.dependencies import CurrentAdmin, RequestContext
 from kiem.schemas.accounts.members import StaffInvitationCreate, StaffMemberUpdate, StaffOverview
-from kiem.services.accounts import members
+from kiem.services.accounts import member_invitations, members
 
 router = APIRouter(prefix="/staff/practices/{practice_id}", tags=["staff members"])
 
@@ -31,11 +31,11 @@ async def invite_member(
     context: RequestContext, admin: CurrentAdmin, body: StaffInvitationCreate
 ) -> None:
     """Inviting an address again replaces its earlier invitation."""
-    await members.invite_member(context, admin, body)
+    await member_invitations.invite_member(context, admin, body)
 
 
 @router.delete("/member-invitations/{invitation_id}", status_code=204)
 async def revoke_member_invitation(
     context: RequestContext, admin: CurrentAdmin, invitation_id: UUID
 ) -> None:
-    await members.revoke_staff_invitation(context, admin, invitation_id)
+    await member_invitations.revoke_staff_invitation(context, admin, invitation_id)

@@ -4,7 +4,7 @@ from uuid import UUID
 
 from kiem.models.practice import StaffRole
 from kiem.schemas.base import ApiModel
-from kiem.schemas.fields import Email, Name, Phone, Postcode
+from kiem.schemas.fields import Email
 
 
 class StaffMember(ApiModel):
@@ -35,13 +35,3 @@ class StaffInvitationCreate(ApiModel):
 
 class StaffMemberUpdate(ApiModel):
     role: StaffRole
-
-
-class PracticeCreate(ApiModel):
-    name: Name
-    street: Name
-    postcode: Postcode
-    city: Name
-    phone: Phone
-    email: Email
-    admin_email: Email

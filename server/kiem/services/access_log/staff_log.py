@@ -64,14 +64,14 @@ async def fetch_audit_page(
         period_end = get_start_of_day(audit_filter.last_day + timedelta(days=1))
         statement = statement.where(AuditEvent.occurred_at < period_end)
     if cursor is not None:
-        statement = statement.where(is_older_than(cursor))
+        statement = statement.where(_is_older_than(cursor))
 
     entries = [AuditEntry.model_validate(row) for row in await db.execute(statement)]
     next_cursor = entries[page_size - 1].id if len(entries) > page_size else None
     return AuditPage(items=entries[:page_size], next_cursor=next_cursor)
 
 
-def is_older_than(event_id: UUID) -> ColumnElement[bool]:
+def _is_older_than(event_id: UUID) -> ColumnElement[bool]:
     event = aliased(AuditEvent)
     event_time = select(event.occurred_at).where(event.id == event_id).scalar_subquery()
     return tuple_(AuditEvent.occurred_at, AuditEvent.id) < tuple_(event_time, event_id)

@@ -18,7 +18,7 @@ from kiem.services.accounts.codes import (
 )
 from kiem.services.accounts.rate_limits import enforce_network_limit, enforce_rate_limit
 from kiem.services.accounts.users import find_user
-from kiem.services.messages.mail import queue_account_exists_notice, queue_verification_code
+from kiem.services.messages.mail import queue_account_exists_notice, queue_code
 
 Owner = User | Invitation
 
@@ -52,8 +52,9 @@ async def send_verification_code(
             context, recipient=target, language=existing_user.language
         )
     else:
-        await queue_verification_code(
+        await queue_code(
             context,
+            "verification_code",
             channel=channel,
             recipient=target,
             language=language,

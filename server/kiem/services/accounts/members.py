@@ -1,32 +1,21 @@
-"""A practice's staff and staff invitations. Each change locks the practice's row first."""
+"""A practice's staff members. Each change locks the practice's row first."""
 
-from typing import Literal
 from uuid import UUID
 
-from sqlalchemy import exists, select, update
+from sqlalchemy import exists, select
 
 from kiem.access.audit import Activity, record_activity, record_denial
-from kiem.clock import get_now
 from kiem.context import Context
-from kiem.crypto import hash_secret
 from kiem.errors import ApiError, ErrorCode
 from kiem.models.audit import AuditAction, AuditObjectType
-from kiem.models.invitation import DeliveryStatus, InvitationStatus, StaffInvitation
-from kiem.models.practice import Practice, Staff, StaffRole
-from kiem.models.user import Language, User
+from kiem.models.practice import Staff, StaffRole
+from kiem.models.user import User
 from kiem.schemas.accounts.members import (
-    StaffInvitationCreate,
-    StaffInvitationSummary,
     StaffMember,
     StaffOverview,
 )
-from kiem.services.accounts.codes import generate_token
-from kiem.services.accounts.rate_limits import STAFF_INVITATIONS_BY_PRACTICE, enforce_rate_limit
-from kiem.services.accounts.users import find_user
-from kiem.services.messages.mail import queue_staff_invitation
-
-IS_PENDING = StaffInvitation.status == InvitationStatus.PENDING
-REVOKE_PENDING = update(StaffInvitation).where(IS_PENDING).values(status=InvitationStatus.REVOKED)
+from kiem.services.accounts.member_invitations import list_staff_invitations
+from kiem.services.practices import lock_practice
 
 
 async def get_staff_overview(context: Context, admin: Staff) -> StaffOverview:
@@ -38,75 +27,10 @@ async def get_staff_overview(context: Context, admin: Staff) -> StaffOverview:
         .where(Staff.practice_id == admin.practice_id)
         .order_by(Staff.name, Staff.id)
     )
-    invitations = await context.db.scalars(
-        select(StaffInvitation)
-        .where(StaffInvitation.practice_id == admin.practice_id, IS_PENDING)
-        .order_by(StaffInvitation.email)
-    )
     return StaffOverview(
         members=[StaffMember.model_validate(member) for member in members],
-        invitations=[
-            StaffInvitationSummary(
-                id=invitation.id,
-                email=invitation.email,
-                role=invitation.role,
-                expires_at=invitation.expires_at,
-                status=_get_invitation_status(invitation),
-            )
-            for invitation in invitations
-        ],
+        invitations=await list_staff_invitations(context, admin),
     )
-
-
-async def invite_member(context: Context, admin: Staff, request: StaffInvitationCreate) -> None:
-    await enforce_rate_limit(context, STAFF_INVITATIONS_BY_PRACTICE, admin.practice_id)
-    practice = await lock_practice(context, admin.practice_id)
-    admin_user = await context.db.get_one(User, admin.user_id)
-    invitation = await send_staff_invitation(context, practice, request, admin_user.language)
-    activity = Activity(
-        AuditAction.CREATE, AuditObjectType.INVITATION, object_id=invitation.id, detail=request.role
-    )
-    await record_activity(context, admin, activity)
-
-
-async def send_staff_invitation(
-    context: Context, practice: Practice, request: StaffInvitationCreate, default_language: Language
-) -> StaffInvitation:
-    """Send a new link, which replaces any earlier one to that address."""
-    await check_not_member(context, practice.id, request.email)
-    await context.db.execute(
-        REVOKE_PENDING.where(
-            StaffInvitation.practice_id == practice.id, StaffInvitation.email == request.email
-        )
-    )
-    token = generate_token()
-    invitation = StaffInvitation(
-        practice_id=practice.id,
-        email=request.email,
-        role=request.role,
-        code_hash=hash_secret(context.settings, token),
-    )
-    context.db.add(invitation)
-    user = await find_user(context, request.email)
-    language = user.language if user else default_language
-    await queue_staff_invitation(
-        context, invitation, token=token, practice_name=practice.name, language=language
-    )
-    return invitation
-
-
-async def revoke_staff_invitation(context: Context, admin: Staff, invitation_id: UUID) -> None:
-    activity = Activity(AuditAction.DELETE, AuditObjectType.INVITATION, object_id=invitation_id)
-    await lock_practice(context, admin.practice_id)
-    revoked_id = await context.db.scalar(
-        REVOKE_PENDING.where(
-            StaffInvitation.practice_id == admin.practice_id, StaffInvitation.id == invitation_id
-        ).returning(StaffInvitation.id)
-    )
-    if revoked_id is None:
-        await record_denial(context, admin, activity)
-        raise ApiError(ErrorCode.NOT_FOUND, f"staff invitation {invitation_id} not found")
-    await record_activity(context, admin, activity)
 
 
 async def change_role(context: Context, admin: Staff, member_id: UUID, role: StaffRole) -> None:
@@ -124,21 +48,6 @@ async def remove_member(context: Context, admin: Staff, member_id: UUID) -> None
     await _require_other_admin(context, admin, activity)
     await record_activity(context, admin, activity)
     await context.db.delete(member)
-
-
-async def lock_practice(context: Context, practice_id: UUID) -> Practice:
-    practice = await context.db.get(Practice, practice_id, with_for_update={"key_share": True})
-    if practice is None:
-        raise ApiError(ErrorCode.NOT_FOUND, f"practice {practice_id} not found")
-    return practice
-
-
-async def check_not_member(context: Context, practice_id: UUID, email: str) -> None:
-    is_member = exists().where(
-        Staff.practice_id == practice_id, Staff.user_id == User.id, User.email == email
-    )
-    if await context.db.scalar(select(is_member)):
-        raise ApiError(ErrorCode.ALREADY_STAFF, "email already belongs to this practice's staff")
 
 
 async def _lock_member(context: Context, admin: Staff, activity: Activity) -> Staff:
@@ -164,11 +73,3 @@ async def _require_other_admin(context: Context, admin: Staff, activity: Activit
     if not await context.db.scalar(select(has_other_admin)):
         await record_denial(context, admin, activity)
         raise ApiError(ErrorCode.LAST_ADMIN, "the practice would have no admin")
-
-
-def _get_invitation_status(
-    invitation: StaffInvitation,
-) -> Literal["sent", "expired", "undelivered"]:
-    if invitation.delivery_status == DeliveryStatus.FAILED:
-        return "undelivered"
-    return "expired" if invitation.expires_at <= get_now() else "sent"

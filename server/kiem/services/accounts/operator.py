@@ -9,8 +9,9 @@ from kiem.errors import ApiError, ErrorCode
 from kiem.models.audit import AuditAction, AuditObjectType
 from kiem.models.practice import Practice, StaffRole
 from kiem.models.user import Language, SessionAudience, UserSession
-from kiem.schemas.accounts.members import PracticeCreate, StaffInvitationCreate
-from kiem.services.accounts.members import lock_practice, send_staff_invitation
+from kiem.schemas.accounts.members import StaffInvitationCreate
+from kiem.schemas.practices import PracticeCreate
+from kiem.services.accounts.member_invitations import send_staff_invitation
 from kiem.services.accounts.sessions import end_sessions
 from kiem.services.accounts.sign_in.totp import delete_totp_credential
 from kiem.services.accounts.users import (
@@ -19,6 +20,7 @@ from kiem.services.accounts.users import (
     list_memberships,
     lock_user,
 )
+from kiem.services.practices import lock_practice
 
 
 async def create_practice(context: Context, details: PracticeCreate, language: Language) -> UUID:

@@ -11,7 +11,7 @@ from uuid import UUID, uuid4
 import jwt
 from sqlalchemy import ColumnElement, delete, select
 
-from kiem.access.sessions import IS_SESSION_ACTIVE
+from kiem.access.sessions import IS_SESSION_ACTIVE, create_session_ended_error
 from kiem.clock import get_now
 from kiem.context import Context
 from kiem.errors import ApiError, ErrorCode
@@ -62,7 +62,7 @@ async def refresh_session(context: Context, refresh_token: str | None) -> Sessio
         .with_for_update()
     )
     if session is None:
-        raise ApiError(ErrorCode.UNAUTHENTICATED, "session has ended")
+        raise create_session_ended_error()
     if session.refresh_token_id not in (claims.token_id, claims.parent_id):
         user = await context.db.get_one(User, session.user_id)
         await end_sessions(context, user.id, UserSession.id == session.id)

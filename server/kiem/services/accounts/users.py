@@ -10,7 +10,7 @@ from uuid import UUID
 from sqlalchemy import delete, exists, select
 from sqlalchemy.dialects.postgresql import insert
 
-from kiem.access.sessions import Caller
+from kiem.access.sessions import Caller, create_session_ended_error
 from kiem.context import Context
 from kiem.errors import ApiError, ErrorCode
 from kiem.models.practice import Staff
@@ -35,7 +35,7 @@ async def lock_caller(context: Context, caller: Caller) -> User:
         select(exists().where(UserSession.id == caller.session_id))
     )
     if user is None or not has_session:
-        raise ApiError(ErrorCode.UNAUTHENTICATED, "session has ended")
+        raise create_session_ended_error()
     return user
 
 
@@ -65,8 +65,3 @@ async def delete_pending_codes(context: Context, user_id: UUID) -> None:
     """Invalidate what was issued under credentials that have just changed."""
     for model in (SignInChallenge, PasswordReset, ContactVerification):
         await context.db.execute(delete(model).where(model.user_id == user_id))
-
-
-async def release_connection(context: Context) -> None:
-    """Commit, so that the slow work that follows holds no pooled connection or row lock."""
-    await context.db.commit()

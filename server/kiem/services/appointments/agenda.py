@@ -42,7 +42,7 @@ async def list_dossier_appointments(
     return [StaffAppointment.model_validate(row) for row in rows]
 
 
-def select_agenda_entries(staff: Staff) -> Select[Any, Any]:
+def _select_agenda_entries(staff: Staff) -> Select[Any, Any]:
     return (
         select_staff_dossiers(staff)
         .join(Appointment)
@@ -55,7 +55,7 @@ async def list_agenda(context: Context, staff: Staff, period: AgendaPeriod) -> l
     if not 0 <= (period.last_day - period.first_day).days < MAX_AGENDA_DAYS:
         raise FieldError("to", FieldErrorCode.OUT_OF_RANGE)
     rows = await context.db.execute(
-        select_agenda_entries(staff)
+        _select_agenda_entries(staff)
         .where(
             Appointment.starts_at >= get_start_of_day(period.first_day),
             Appointment.starts_at < get_start_of_day(period.last_day + timedelta(days=1)),
@@ -75,7 +75,7 @@ async def list_attention_items(context: Context, staff: Staff) -> AttentionList:
     )
     ends_at = Appointment.starts_at + func.make_interval(0, 0, 0, 0, 0, Appointment.duration_min)
     overdue_appointments = await context.db.execute(
-        select_agenda_entries(staff)
+        _select_agenda_entries(staff)
         .where(
             Appointment.status == AppointmentStatus.PLANNED,
             Appointment.starts_at < func.now(),

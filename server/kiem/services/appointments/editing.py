@@ -2,13 +2,12 @@
 
 from uuid import UUID
 
-from kiem.access.audit import Activity, record_activity
 from kiem.access.staff import get_staff_item
 from kiem.clock import get_now
 from kiem.context import Context
 from kiem.errors import ApiError, ErrorCode
 from kiem.models.appointment import Appointment, AppointmentStatus, AppointmentType
-from kiem.models.audit import AuditAction, AuditObjectType
+from kiem.models.audit import AuditAction
 from kiem.models.dossier import Dossier
 from kiem.models.practice import Staff
 from kiem.schemas.appointments import (
@@ -17,28 +16,26 @@ from kiem.schemas.appointments import (
     AppointmentStatusUpdate,
     AppointmentUpdate,
 )
-from kiem.services.changes import assign_values, check_version, find_retried_row, mark_item_changed
+from kiem.services.changes import (
+    assign_values,
+    check_version,
+    find_retried_row,
+    record_item_change,
+)
 from kiem.services.dossiers.sharing import apply_sharing
 
 
-def get_editable_values(fields: AppointmentFields) -> dict[str, object]:
+def _get_editable_values(fields: AppointmentFields) -> dict[str, object]:
     values = fields.model_dump(exclude={"id", "version", "shared"})
     if fields.type != AppointmentType.SCAN:
         values["scan_kind"] = None
     return values
 
 
-def describe_activity(
-    action: AuditAction, appointment: Appointment, detail: str | None = None
-) -> Activity:
-    object_type = AuditObjectType.APPOINTMENT
-    return Activity(action, object_type, appointment.dossier_id, appointment.id, detail)
-
-
 async def create_appointment(
     context: Context, staff: Staff, dossier: Dossier, request: AppointmentCreate
 ) -> Appointment:
-    values = get_editable_values(request) | {
+    values = _get_editable_values(request) | {
         "dossier_id": dossier.id,
         "shared": request.shared,
         "deleted_at": None,
@@ -48,8 +45,7 @@ async def create_appointment(
 
     appointment = Appointment(id=request.id, practice_id=dossier.practice_id, **values)
     context.db.add(appointment)
-    await mark_item_changed(context, dossier, appointment)
-    await record_activity(context, staff, describe_activity(AuditAction.CREATE, appointment))
+    await record_item_change(context, staff, dossier, appointment, AuditAction.CREATE)
     return appointment
 
 
@@ -68,10 +64,9 @@ async def update_appointment(
     if request.starts_at != appointment.starts_at:
         has_reached_client = appointment.shared and dossier.client_user_id is not None
         appointment.previous_starts_at = appointment.starts_at if has_reached_client else None
-    assign_values(appointment, get_editable_values(request))
+    assign_values(appointment, _get_editable_values(request))
     if context.db.is_modified(appointment):
-        await mark_item_changed(context, dossier, appointment)
-        await record_activity(context, staff, describe_activity(AuditAction.UPDATE, appointment))
+        await record_item_change(context, staff, dossier, appointment, AuditAction.UPDATE)
     await apply_sharing(context, staff, dossier, appointment, shared=request.shared)
     return appointment
 
@@ -83,7 +78,7 @@ async def change_appointment_status(
     appointment_id: UUID,
     request: AppointmentStatusUpdate,
 ) -> Appointment:
-    """A planned appointment can get any status; going back to planned undoes a slip."""
+    """A planned appointment can get any status; going back to planned undoes a mistaken one."""
     appointment = await get_staff_item(context, Appointment, dossier, appointment_id)
     if appointment.status == request.status:
         return appointment
@@ -104,9 +99,9 @@ async def apply_status(
 ) -> None:
     appointment.status = status
     appointment.cancelled_by_end_of_care = False
-    await mark_item_changed(context, dossier, appointment)
-    activity = describe_activity(AuditAction.CHANGE_STATUS, appointment, detail=status)
-    await record_activity(context, staff, activity)
+    await record_item_change(
+        context, staff, dossier, appointment, AuditAction.CHANGE_STATUS, detail=status
+    )
 
 
 async def delete_appointment(
@@ -114,5 +109,4 @@ async def delete_appointment(
 ) -> None:
     appointment = await get_staff_item(context, Appointment, dossier, appointment_id)
     appointment.deleted_at = get_now()
-    await mark_item_changed(context, dossier, appointment)
-    await record_activity(context, staff, describe_activity(AuditAction.DELETE, appointment))
+    await record_item_change(context, staff, dossier, appointment, AuditAction.DELETE)

@@ -46,7 +46,7 @@ from kiem.services.sync import build_json_object
 CLIENT_VISIBLE_FIELDS = ["label", "given_name", "family_name", "start_date", "due_date"]
 
 
-def count_items(model: type[DossierItem]) -> ScalarSelect[int]:
+def _count_items(model: type[DossierItem]) -> ScalarSelect[int]:
     is_current_item = (model.dossier_id == Dossier.id) & model.deleted_at.is_(None)
     return select(func.count(model.id)).where(is_current_item).scalar_subquery()
 
@@ -64,9 +64,9 @@ SELECT_STAFF_DOSSIER = select(
     build_json_object(
         ItemCounts,
         Dossier,
-        appointments=count_items(Appointment),
-        scans=count_items(ScanStudy),
-        documents=count_items(Document),
+        appointments=_count_items(Appointment),
+        scans=_count_items(ScanStudy),
+        documents=_count_items(Document),
     ).label("counts"),
 )
 
@@ -76,7 +76,7 @@ async def describe_dossier(context: Context, dossier: Dossier) -> StaffDossier:
     return StaffDossier.model_validate(result.one())
 
 
-def validate_fields(fields: DossierFields, due_date: date) -> None:
+def _validate_fields(fields: DossierFields, due_date: date) -> None:
     if fields.email is None and fields.phone is None:
         raise FieldError("email", FieldErrorCode.REQUIRED)
     if fields.date_of_birth is not None and fields.date_of_birth >= get_today():
@@ -88,7 +88,7 @@ def validate_fields(fields: DossierFields, due_date: date) -> None:
 
 async def create_dossier(context: Context, staff: Staff, request: DossierCreate) -> Dossier:
     due_date = request.due_date or request.start_date + timedelta(days=PREGNANCY_LENGTH_DAYS)
-    validate_fields(request, due_date)
+    _validate_fields(request, due_date)
     values = request.model_dump(exclude={"invite_channel"})
     values |= {"due_date": due_date, "practice_id": staff.practice_id}
     if retried_dossier := await find_retried_row(context, Dossier, request.id, values):
@@ -109,7 +109,7 @@ async def update_dossier(
     context: Context, staff: Staff, dossier: Dossier, request: DossierUpdate
 ) -> None:
     check_version(dossier, request.version)
-    validate_fields(request, request.due_date)
+    _validate_fields(request, request.due_date)
     values = request.model_dump(exclude={"version"})
     affects_client = any(getattr(dossier, name) != values[name] for name in CLIENT_VISIBLE_FIELDS)
     has_new_due_date = request.due_date != dossier.due_date

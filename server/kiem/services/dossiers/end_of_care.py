@@ -33,7 +33,7 @@ async def end_care(
             appointment.cancelled_by_end_of_care = True
     await revoke_invitation(context, staff, dossier)
     await drop_dossier_messages(context, dossier.id)
-    await record_care_change(context, staff, dossier, "archived")
+    await _record_care_change(context, staff, dossier, "archived")
 
 
 async def resume_care(context: Context, staff: Staff, dossier: Dossier) -> None:
@@ -46,10 +46,10 @@ async def resume_care(context: Context, staff: Staff, dossier: Dossier) -> None:
     for appointment in await context.db.scalars(cancelled_appointments):
         await apply_status(context, staff, dossier, appointment, AppointmentStatus.PLANNED)
     dossier.archived_at = None
-    await record_care_change(context, staff, dossier, "in_care")
+    await _record_care_change(context, staff, dossier, "in_care")
 
 
-async def record_care_change(context: Context, staff: Staff, dossier: Dossier, state: str) -> None:
+async def _record_care_change(context: Context, staff: Staff, dossier: Dossier, state: str) -> None:
     await mark_dossier_changed(context, dossier, affects_client=True)
     activity = Activity(
         AuditAction.CHANGE_STATUS, AuditObjectType.DOSSIER, dossier.id, detail=state

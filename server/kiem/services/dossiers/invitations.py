@@ -18,7 +18,7 @@ from kiem.services.messages.mail import queue_client_invitation
 from kiem.services.messages.push import drop_dossier_messages
 
 
-def get_invitation_target(dossier: Dossier, channel: InvitationChannel) -> str | None:
+def _get_invitation_target(dossier: Dossier, channel: InvitationChannel) -> str | None:
     return dossier.email if channel == InvitationChannel.EMAIL else dossier.phone
 
 
@@ -28,7 +28,7 @@ async def send_invitation(
     """Send a new code, which replaces any earlier one."""
     if dossier.client_user_id is not None:
         raise ApiError(ErrorCode.ALREADY_LINKED, f"dossier {dossier.id} has an account")
-    target = get_invitation_target(dossier, channel)
+    target = _get_invitation_target(dossier, channel)
     if target is None:
         raise ApiError(ErrorCode.CONTACT_MISSING, f"dossier has no address for channel {channel}")
     await enforce_rate_limit(context, INVITATIONS_BY_DOSSIER, dossier.id)
@@ -50,7 +50,7 @@ async def send_invitation(
     await record_activity(context, staff, activity)
 
 
-async def find_pending_invitation(context: Context, dossier: Dossier) -> Invitation | None:
+async def _find_pending_invitation(context: Context, dossier: Dossier) -> Invitation | None:
     return await context.db.scalar(
         select(Invitation).where(
             Invitation.dossier_id == dossier.id, Invitation.status == InvitationStatus.PENDING
@@ -59,7 +59,7 @@ async def find_pending_invitation(context: Context, dossier: Dossier) -> Invitat
 
 
 async def revoke_invitation(context: Context, staff: Staff, dossier: Dossier) -> None:
-    invitation = await find_pending_invitation(context, dossier)
+    invitation = await _find_pending_invitation(context, dossier)
     if invitation is None:
         return
     invitation.status = InvitationStatus.REVOKED
@@ -69,8 +69,8 @@ async def revoke_invitation(context: Context, staff: Staff, dossier: Dossier) ->
 
 async def revoke_misaddressed_invitation(context: Context, staff: Staff, dossier: Dossier) -> None:
     """A code that went to an address which staff then corrected may be in a stranger's hands."""
-    invitation = await find_pending_invitation(context, dossier)
-    if invitation and invitation.target != get_invitation_target(dossier, invitation.channel):
+    invitation = await _find_pending_invitation(context, dossier)
+    if invitation and invitation.target != _get_invitation_target(dossier, invitation.channel):
         await revoke_invitation(context, staff, dossier)
 
 

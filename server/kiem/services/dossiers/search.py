@@ -50,12 +50,12 @@ NEXT_APPOINTMENT = (
 SUMMARY_COLUMNS = [*get_schema_columns(DossierSummary, Dossier), INVITE_STATE, NEXT_APPOINTMENT]
 
 
-def fold_text(text: str) -> str:
+def _fold_text(text: str) -> str:
     """Drop case, accents and apostrophes, so that "Yilmaz" finds "Yılmaz"."""
     return re.sub(r"['`]", "", anyascii(text).lower())
 
 
-def extract_digits(text: str) -> str:
+def _extract_digits(text: str) -> str:
     return re.sub(r"\D", "", anyascii(text))
 
 
@@ -63,15 +63,15 @@ def build_search_text(dossier: Dossier) -> str:
     """The text starts with the name as shown, so it also serves to sort by name."""
     parts = [dossier.given_name, dossier.family_name, dossier.email or ""]
     if dossier.phone:
-        national_digits = extract_digits(format_phone_number(dossier.phone))
-        parts += [national_digits, f"00{extract_digits(dossier.phone)}"]
-    return fold_text(" ".join(parts))
+        national_digits = _extract_digits(format_phone_number(dossier.phone))
+        parts += [national_digits, f"00{_extract_digits(dossier.phone)}"]
+    return _fold_text(" ".join(parts))
 
 
-def split_search_terms(search: str) -> list[str]:
+def _split_search_terms(search: str) -> list[str]:
     if PHONE_PATTERN.fullmatch(search):
-        return [extract_digits(search.replace("(0)", ""))]
-    return fold_text(search).replace(",", " ").split()
+        return [_extract_digits(search.replace("(0)", ""))]
+    return _fold_text(search).replace(",", " ").split()
 
 
 async def search_dossiers(context: Context, staff: Staff, search: DossierSearch) -> DossierPage:
@@ -79,7 +79,7 @@ async def search_dossiers(context: Context, staff: Staff, search: DossierSearch)
         FILTERS[search.filter],
         *(
             Dossier.search_text.contains(term, autoescape=True)
-            for term in split_search_terms(search.search)
+            for term in _split_search_terms(search.search)
         ),
     )
     sort_column = SORT_COLUMNS[search.sort]

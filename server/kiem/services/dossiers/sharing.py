@@ -2,23 +2,16 @@
 
 from uuid import UUID
 
-from kiem.access.audit import Activity, record_activity
 from kiem.access.staff import get_staff_item
 from kiem.clock import get_now
 from kiem.context import Context
 from kiem.models.appointment import Appointment
-from kiem.models.audit import AuditAction, AuditObjectType
+from kiem.models.audit import AuditAction
 from kiem.models.dossier import Dossier, DossierItem
 from kiem.models.media import Document, ScanStudy
 from kiem.models.practice import Staff
 from kiem.schemas.dossiers import SharingUpdate
-from kiem.services.changes import mark_item_changed
-
-OBJECT_TYPES = {
-    Appointment: AuditObjectType.APPOINTMENT,
-    ScanStudy: AuditObjectType.SCAN_STUDY,
-    Document: AuditObjectType.DOCUMENT,
-}
+from kiem.services.changes import record_item_change
 
 
 async def update_sharing(
@@ -45,7 +38,5 @@ async def apply_sharing(
     if isinstance(item, Appointment):
         # It leaves or enters the client's list, so she has no earlier time to compare with.
         item.previous_starts_at = None
-    await mark_item_changed(context, dossier, item, was_shared=not shared)
     action = AuditAction.SHARE if shared else AuditAction.UNSHARE
-    activity = Activity(action, OBJECT_TYPES[type(item)], dossier.id, item.id)
-    await record_activity(context, staff, activity)
+    await record_item_change(context, staff, dossier, item, action)

@@ -10,7 +10,7 @@ from kiem.access.client import read_client_dossier
 from kiem.access.sessions import Caller
 from kiem.access.staff import read_staff_dossier
 from kiem.clock import get_today
-from kiem.context import Context
+from kiem.context import Context, release_connection
 from kiem.gateways.storage import StorageGateway
 from kiem.models.audit import AuditAction
 from kiem.models.practice import Staff
@@ -47,8 +47,7 @@ async def export_staff_dossier(context: Context, staff: Staff, dossier_id: UUID)
 async def _create_archive(
     context: Context, contents: ExportContents, languages: set[Language]
 ) -> Archive:
-    # Stores the audit event and releases the connection before the slow part.
-    await context.db.commit()
+    await release_connection(context)
     stream = await run_storage_call(_build_stream, context.gateways.storage, contents, languages)
     dossier = contents.data.dossier
     title = f"Kiem {get_today()} {dossier.given_name} {dossier.family_name}"

@@ -3,7 +3,6 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from kiem.access.audit import Activity, record_activity
 from kiem.access.staff import (
     get_staff_item,
     lock_staff_dossier,
@@ -11,13 +10,18 @@ from kiem.access.staff import (
     select_staff_items,
 )
 from kiem.clock import get_now
-from kiem.context import Context
+from kiem.context import Context, release_connection
 from kiem.models.audit import AuditAction, AuditObjectType
 from kiem.models.dossier import Dossier
 from kiem.models.media import Document
 from kiem.models.practice import Staff
 from kiem.schemas.documents import DocumentUpdate, DocumentUpload
-from kiem.services.changes import assign_values, check_version, find_retried_row, mark_item_changed
+from kiem.services.changes import (
+    assign_values,
+    check_version,
+    find_retried_row,
+    record_item_change,
+)
 from kiem.services.media.file_names import normalize_upload_name
 from kiem.services.media.pdf_inspection import count_pdf_pages
 from kiem.services.media.stored_files import check_upload_size, delete_files, store_file
@@ -52,12 +56,12 @@ async def add_document(
         "deleted_at": None,
     }
     if existing_document := await find_retried_row(context, Document, upload.id, values):
-        await context.db.commit()
+        await release_connection(context)
         await delete_files(context.gateways.storage, [storage_key])
         return existing_document
     document = Document(storage_key=storage_key, **values)
     context.db.add(document)
-    await _record_change(context, staff, dossier, document, AuditAction.CREATE)
+    await record_item_change(context, staff, dossier, document, AuditAction.CREATE)
     return document
 
 
@@ -68,7 +72,7 @@ async def update_document(
     check_version(document, request.version)
     assign_values(document, request.model_dump(exclude={"version"}))
     if context.db.is_modified(document):
-        await _record_change(context, staff, dossier, document, AuditAction.UPDATE)
+        await record_item_change(context, staff, dossier, document, AuditAction.UPDATE)
     return document
 
 
@@ -77,14 +81,4 @@ async def delete_document(
 ) -> None:
     document = await get_staff_item(context, Document, dossier, document_id)
     document.deleted_at = get_now()
-    await _record_change(context, staff, dossier, document, AuditAction.DELETE)
-
-
-async def _record_change(
-    context: Context, staff: Staff, dossier: Dossier, document: Document, action: AuditAction
-) -> None:
-    await context.db.flush()
-    await mark_item_changed(context, dossier, document)
-    await record_activity(
-        context, staff, Activity(action, AuditObjectType.DOCUMENT, dossier.id, document.id)
-    )
+    await record_item_change(context, staff, dossier, document, AuditAction.DELETE)

@@ -7,7 +7,7 @@ from sqlalchemy import select
 from kiem.access.audit import Activity, record_activity
 from kiem.access.staff import get_staff_item, lock_staff_dossier
 from kiem.clock import get_now
-from kiem.context import Context
+from kiem.context import Context, release_connection
 from kiem.errors import ApiError, ErrorCode
 from kiem.models.audit import AuditAction, AuditObjectType
 from kiem.models.dossier import Dossier
@@ -41,7 +41,7 @@ async def add_image(
     dossier, study = await _lock_study(context, staff, dossier_id, study_id)
     values["bytes"] = image.bytes
     if existing_image := await find_retried_row(context, ScanImage, upload.id, values):
-        await context.db.commit()
+        await release_connection(context)
         duplicate_keys = [image.original_key, image.storage_key, image.thumbnail_key]
         await delete_files(context.gateways.storage, duplicate_keys)
         return existing_image

@@ -6,7 +6,6 @@ from uuid import UUID
 
 from sqlalchemy import select
 
-from kiem.access.audit import Activity, record_activity
 from kiem.access.staff import (
     get_staff_item,
     read_staff_dossier,
@@ -19,7 +18,12 @@ from kiem.models.dossier import Dossier
 from kiem.models.media import ScanImage, ScanStudy
 from kiem.models.practice import Staff
 from kiem.schemas.scans import ScanStudyCreate, ScanStudyUpdate, StaffScanStudy
-from kiem.services.changes import assign_values, check_version, find_retried_row, mark_item_changed
+from kiem.services.changes import (
+    assign_values,
+    check_version,
+    find_retried_row,
+    record_item_change,
+)
 
 IMAGE_ORDER = (ScanImage.created_at, ScanImage.id)
 
@@ -40,7 +44,7 @@ async def create_study(
     if study is None:
         study = ScanStudy(**values)
         context.db.add(study)
-        await _record_change(context, staff, dossier, study, AuditAction.CREATE)
+        await record_item_change(context, staff, dossier, study, AuditAction.CREATE)
     [description] = await _describe_studies(context, [study])
     return description
 
@@ -52,7 +56,7 @@ async def update_study(
     check_version(study, request.version)
     assign_values(study, request.model_dump(exclude={"version"}))
     if context.db.is_modified(study):
-        await _record_change(context, staff, dossier, study, AuditAction.UPDATE)
+        await record_item_change(context, staff, dossier, study, AuditAction.UPDATE)
     [description] = await _describe_studies(context, [study])
     return description
 
@@ -60,7 +64,7 @@ async def update_study(
 async def delete_study(context: Context, staff: Staff, dossier: Dossier, study_id: UUID) -> None:
     study = await get_staff_item(context, ScanStudy, dossier, study_id)
     study.deleted_at = get_now()
-    await _record_change(context, staff, dossier, study, AuditAction.DELETE)
+    await record_item_change(context, staff, dossier, study, AuditAction.DELETE)
 
 
 async def fetch_images_by_study(
@@ -95,13 +99,3 @@ async def _describe_studies(context: Context, studies: Sequence[ScanStudy]) -> l
         )
         for study in studies
     ]
-
-
-async def _record_change(
-    context: Context, staff: Staff, dossier: Dossier, study: ScanStudy, action: AuditAction
-) -> None:
-    await context.db.flush()
-    await mark_item_changed(context, dossier, study)
-    await record_activity(
-        context, staff, Activity(action, AuditObjectType.SCAN_STUDY, dossier.id, study.id)
-    )

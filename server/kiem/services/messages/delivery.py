@@ -32,7 +32,8 @@ from kiem.models.invitation import (
 from kiem.models.outbox import MessageChannel, MessageStatus, OutboxMessage
 from kiem.models.user import DeviceToken
 from kiem.services.messages.outbox import decrypt_body
-from kiem.services.messages.push import build_reminder_condition, select_reachable_devices
+from kiem.services.messages.push import select_reachable_devices
+from kiem.services.messages.reminders import build_reminder_condition
 
 FIRST_RETRY_DELAY = timedelta(seconds=10)
 MAX_RETRY_DELAY_DOUBLINGS = 6
@@ -118,7 +119,7 @@ async def _attempt_delivery(context: Context, message: OutboxMessage) -> None:
                 delete(DeviceToken).where(DeviceToken.id == message.device_token_id)
             )
     except Exception:
-        # Without a committed retry this row would stay first in line and block all others.
+        # Without a committed retry this row would be selected again and block all others.
         _schedule_retry(message)
         await context.db.commit()
         raise

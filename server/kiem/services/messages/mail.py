@@ -86,8 +86,9 @@ async def queue_password_reset(
     add_outbox_message(context, mail, expires_at=expires_at)
 
 
-async def queue_sign_in_code(
+async def queue_code(
     context: Context,
+    purpose: Literal["sign_in_code", "verification_code"],
     *,
     channel: InvitationChannel,
     recipient: str,
@@ -95,19 +96,20 @@ async def queue_sign_in_code(
     code: str,
     expires_at: datetime,
 ) -> None:
-    _queue_code(context, "sign_in_code", channel, recipient, language, code, expires_at)
-
-
-async def queue_verification_code(
-    context: Context,
-    *,
-    channel: InvitationChannel,
-    recipient: str,
-    language: Language,
-    code: str,
-    expires_at: datetime,
-) -> None:
-    _queue_code(context, "verification_code", channel, recipient, language, code, expires_at)
+    texts = load_texts(language)[purpose]
+    body: MessageBody
+    if channel == InvitationChannel.SMS:
+        body = Sms(recipient, texts["sms"].format(code=code))
+    else:
+        content = MailContent(
+            subject=texts["subject"],
+            heading=texts["heading"],
+            body=texts["body"],
+            code=code,
+            notes=[_describe_expiry_time(language, expires_at), texts["note"]],
+        )
+        body = render_mail(context.settings, recipient, language, content)
+    add_outbox_message(context, body, expires_at=expires_at)
 
 
 async def queue_account_exists_notice(
@@ -152,31 +154,6 @@ async def queue_feedback(context: Context, *, kind: FeedbackKind, body: str, rep
         reply_to=reply_to,
     )
     add_outbox_message(context, mail, expires_at=get_now() + NOTICE_DELIVERY_PERIOD)
-
-
-def _queue_code(
-    context: Context,
-    section: Literal["sign_in_code", "verification_code"],
-    channel: InvitationChannel,
-    recipient: str,
-    language: Language,
-    code: str,
-    expires_at: datetime,
-) -> None:
-    texts = load_texts(language)[section]
-    body: MessageBody
-    if channel == InvitationChannel.SMS:
-        body = Sms(recipient, texts["sms"].format(code=code))
-    else:
-        content = MailContent(
-            subject=texts["subject"],
-            heading=texts["heading"],
-            body=texts["body"],
-            code=code,
-            notes=[_describe_expiry_time(language, expires_at), texts["note"]],
-        )
-        body = render_mail(context.settings, recipient, language, content)
-    add_outbox_message(context, body, expires_at=expires_at)
 
 
 def _list_invitation_notes(language: Language, expires_at: datetime) -> list[str]:

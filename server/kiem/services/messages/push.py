@@ -1,15 +1,14 @@
-"""Queues change pushes and reminders. Their texts are generic: a lock screen shows them."""
+"""Builds pushes and queues the one for a change. Texts are generic: a lock screen shows them."""
 
-from datetime import datetime, time, timedelta
+from datetime import datetime, timedelta
 from typing import Literal
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, and_, delete, exists, or_, select, update
+from sqlalchemy import Select, and_, delete, exists, or_, select
 
-from kiem.clock import PRACTICE_TIME_ZONE, get_now, get_start_of_day
+from kiem.clock import get_now
 from kiem.context import Context
 from kiem.gateways.push import Push
-from kiem.models.appointment import Appointment, AppointmentStatus
 from kiem.models.dossier import Dossier
 from kiem.models.outbox import MessageStatus, OutboxMessage
 from kiem.models.user import DevicePlatform, DeviceToken, Language, User
@@ -19,8 +18,6 @@ from kiem.services.messages.texts import load_texts
 PUSH_TITLE = "Kiem"
 CHANGE_PUSH_INTERVAL = timedelta(minutes=1)
 CHANGE_PUSH_LIFETIME = timedelta(hours=12)
-REMINDER_START_TIME = time(10)
-REMINDER_END_TIME = time(20)
 
 
 def select_reachable_devices() -> Select[UUID, str, DevicePlatform, Language]:
@@ -30,16 +27,6 @@ def select_reachable_devices() -> Select[UUID, str, DevicePlatform, Language]:
         .join(User, User.id == DeviceToken.user_id)
         .join(Dossier, Dossier.client_user_id == User.id)
         .where(User.push_enabled, Dossier.visible, Dossier.archived_at.is_(None))
-    )
-
-
-def build_reminder_condition() -> ColumnElement[bool]:
-    """Match an `Appointment`, with its `Dossier`, that the client still expects to attend."""
-    return and_(
-        Appointment.dossier_id == Dossier.id,
-        Appointment.shared,
-        Appointment.status == AppointmentStatus.PLANNED,
-        Appointment.deleted_at.is_(None),
     )
 
 
@@ -67,7 +54,7 @@ async def queue_change_push(context: Context, dossier: Dossier) -> None:
         select_reachable_devices().where(Dossier.id == dossier.id, ~has_recent_push)
     )
     for device_id, token, platform, language in devices:
-        push = _build_push(token, platform, language, "change", now + CHANGE_PUSH_LIFETIME)
+        push = build_push(token, platform, language, "change", now + CHANGE_PUSH_LIFETIME)
         add_outbox_message(
             context,
             push,
@@ -75,44 +62,6 @@ async def queue_change_push(context: Context, dossier: Dossier) -> None:
             dossier_id=dossier.id,
             device_token_id=device_id,
         )
-
-
-async def queue_reminders(context: Context, now: datetime) -> None:
-    """In the daytime, queue one reminder for each of tomorrow's appointments that lacks one."""
-    local_now = now.astimezone(PRACTICE_TIME_ZONE)
-    if not REMINDER_START_TIME <= local_now.time() < REMINDER_END_TIME:
-        return
-    tomorrow = local_now.date() + timedelta(days=1)
-    expires_at = datetime.combine(local_now.date(), REMINDER_END_TIME, PRACTICE_TIME_ZONE)
-    result = await context.db.execute(
-        select_reachable_devices()
-        .add_columns(Dossier.id, Appointment.id, Appointment.starts_at)
-        .join(Appointment, build_reminder_condition())
-        .where(
-            Appointment.starts_at >= get_start_of_day(tomorrow),
-            Appointment.starts_at < get_start_of_day(tomorrow + timedelta(days=1)),
-            Appointment.reminded_starts_at.is_distinct_from(Appointment.starts_at),
-        )
-        .with_for_update(of=Appointment, skip_locked=True)
-    )
-    appointment_ids = set()
-    for device_id, token, platform, language, dossier_id, appointment_id, starts_at in result:
-        appointment_ids.add(appointment_id)
-        add_outbox_message(
-            context,
-            _build_push(token, platform, language, "reminder", expires_at),
-            expires_at=expires_at,
-            dossier_id=dossier_id,
-            device_token_id=device_id,
-            appointment_id=appointment_id,
-            appointment_starts_at=starts_at,
-        )
-    # A bulk update leaves `version` alone, so an editor that staff have open stays valid.
-    await context.db.execute(
-        update(Appointment)
-        .where(Appointment.id.in_(appointment_ids))
-        .values(reminded_starts_at=Appointment.starts_at)
-    )
 
 
 async def drop_dossier_messages(context: Context, dossier_id: UUID) -> None:
@@ -127,7 +76,7 @@ async def drop_dossier_messages(context: Context, dossier_id: UUID) -> None:
     await context.db.execute(delete(OutboxMessage).where(OutboxMessage.id.in_(pending_ids)))
 
 
-def _build_push(
+def build_push(
     token: str,
     platform: DevicePlatform,
     language: Language,

@@ -22,7 +22,7 @@ _environment = Environment(
 
 @cache
 def load_texts(language: Language) -> Mapping[str, Mapping[str, str]]:
-    """Returns the texts of `language` by section and key, with `str.format` placeholders."""
+    """Return the texts of `language` by section and key, with `str.format` placeholders."""
     return tomllib.loads((files("kiem") / "locales" / f"{language}.toml").read_text("utf-8"))
 
 

@@ -7,7 +7,7 @@ from sqlalchemy import update
 
 from kiem.access.audit import Activity, Actor, record_activity
 from kiem.access.sessions import Caller
-from kiem.context import Context
+from kiem.context import Context, release_connection
 from kiem.errors import FieldError, FieldErrorCode
 from kiem.models.audit import AuditAction, AuditObjectType
 from kiem.models.dossier import Dossier
@@ -43,7 +43,6 @@ from kiem.services.accounts.users import (
     create_user,
     find_user,
     lock_caller,
-    release_connection,
 )
 from kiem.services.changes import mark_dossier_changed
 

@@ -2,7 +2,7 @@
 
 from kiem.access.audit import Activity, record_activity
 from kiem.access.sessions import Caller
-from kiem.context import Context
+from kiem.context import Context, release_connection
 from kiem.errors import ApiError, ErrorCode, FieldError, FieldErrorCode
 from kiem.models.audit import AuditAction, AuditObjectType
 from kiem.models.invitation import StaffInvitation
@@ -15,7 +15,7 @@ from kiem.services.accounts.invites.lookup import (
     mark_accepted,
     refuse_other_account,
 )
-from kiem.services.accounts.members import check_not_member, lock_practice
+from kiem.services.accounts.member_invitations import check_not_member
 from kiem.services.accounts.passwords import hash_password
 from kiem.services.accounts.sessions import end_sessions, start_session
 from kiem.services.accounts.sign_in.challenges import SignInResult, start_totp_challenge
@@ -24,8 +24,8 @@ from kiem.services.accounts.users import (
     create_user,
     find_user,
     lock_caller,
-    release_connection,
 )
+from kiem.services.practices import lock_practice
 
 
 async def get_staff_invite_preview(context: Context, token: str) -> StaffInvitePreview:

@@ -1,8 +1,7 @@
 from sqlalchemy import select
 
-from kiem.access.sessions import Caller
+from kiem.access.sessions import Caller, create_session_ended_error
 from kiem.context import Context
-from kiem.errors import ApiError, ErrorCode
 from kiem.models.practice import Practice, Staff
 from kiem.models.user import User
 from kiem.schemas.accounts.profile import Me, MeUpdate, StaffMembership
@@ -13,7 +12,7 @@ from kiem.services.changes import assign_values
 async def get_profile(context: Context, caller: Caller) -> Me:
     user = await context.db.get(User, caller.user_id)
     if user is None:
-        raise ApiError(ErrorCode.UNAUTHENTICATED, "session has ended")
+        raise create_session_ended_error()
     rows = await context.db.execute(
         select(
             Staff.id.label("staff_id"),

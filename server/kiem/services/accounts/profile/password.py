@@ -2,8 +2,8 @@
 
 from sqlalchemy import ColumnElement, update
 
-from kiem.access.sessions import Caller
-from kiem.context import Context
+from kiem.access.sessions import Caller, create_session_ended_error
+from kiem.context import Context, release_connection
 from kiem.errors import ApiError, ErrorCode
 from kiem.models.audit import AuditAction
 from kiem.models.user import User, UserSession
@@ -12,7 +12,7 @@ from kiem.services.accounts.account_log import record_account_activity, record_a
 from kiem.services.accounts.passwords import hash_password, verify_password
 from kiem.services.accounts.rate_limits import PASSWORD_CHECKS_BY_ACCOUNT, enforce_rate_limit
 from kiem.services.accounts.sessions import end_sessions
-from kiem.services.accounts.users import delete_pending_codes, lock_caller, release_connection
+from kiem.services.accounts.users import delete_pending_codes, lock_caller
 from kiem.services.messages.mail import queue_security_notice
 
 MAX_PASSWORD_ATTEMPTS = 5
@@ -30,7 +30,7 @@ async def confirm_password(context: Context, caller: Caller, password: str) -> N
         ).returning(UserSession.failed_password_count)
     )
     if attempt_number is None:
-        raise ApiError(ErrorCode.UNAUTHENTICATED, "session has ended")
+        raise create_session_ended_error()
     await release_connection(context)
 
     is_attempt_allowed = attempt_number <= MAX_PASSWORD_ATTEMPTS

@@ -18,7 +18,7 @@ from kiem.services.accounts.rate_limits import SIGN_IN_CODES_BY_ACCOUNT, enforce
 from kiem.services.accounts.sessions import SessionTokens
 from kiem.services.accounts.sign_in.totp import build_totp_uri, find_totp_credential
 from kiem.services.accounts.users import list_memberships
-from kiem.services.messages.mail import queue_sign_in_code
+from kiem.services.messages.mail import queue_code
 
 # Long enough to install an authenticator app.
 ENROLLMENT_LIFETIME = timedelta(minutes=30)
@@ -92,8 +92,9 @@ async def send_challenge_code(
     challenge.method = SecondFactorMethod(channel)
     challenge.code_hash = hash_code(context.settings, user.id, code)
     challenge.expires_at = get_now() + CODE_LIFETIME
-    await queue_sign_in_code(
+    await queue_code(
         context,
+        "sign_in_code",
         channel=channel,
         recipient=recipient,
         language=user.language,
@@ -103,12 +104,12 @@ async def send_challenge_code(
     return SecondFactorChallenge(
         challenge_token=token,
         method=challenge.method,
-        masked_target=mask_recipient(channel, recipient),
+        masked_target=_mask_recipient(channel, recipient),
         totp_uri=None,
     )
 
 
-def mask_recipient(channel: InvitationChannel, recipient: str) -> str:
+def _mask_recipient(channel: InvitationChannel, recipient: str) -> str:
     if channel == InvitationChannel.SMS:
         return f"•••• {recipient[-2:]}"
     local_part, _, domain = recipient.rpartition("@")

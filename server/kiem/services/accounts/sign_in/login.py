@@ -1,6 +1,6 @@
 """The first sign-in step. Its answers and timing are the same whether or not the account exists."""
 
-from kiem.context import Context
+from kiem.context import Context, release_connection
 from kiem.errors import ApiError, ErrorCode
 from kiem.models.audit import AuditAction
 from kiem.schemas.accounts.sign_in import LoginRequest
@@ -16,7 +16,7 @@ from kiem.services.accounts.rate_limits import (
 from kiem.services.accounts.sessions import start_session
 from kiem.services.accounts.sign_in.challenges import SignInResult, start_challenge
 from kiem.services.accounts.sign_in.known_networks import is_known_network
-from kiem.services.accounts.users import find_user, lock_user, release_connection
+from kiem.services.accounts.users import find_user, lock_user
 
 
 async def sign_in(context: Context, request: LoginRequest) -> SignInResult:

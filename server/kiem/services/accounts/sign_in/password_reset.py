@@ -8,7 +8,7 @@ from typing import NoReturn
 from sqlalchemy import select
 
 from kiem.clock import get_now
-from kiem.context import Context
+from kiem.context import Context, release_connection
 from kiem.crypto import hash_secret
 from kiem.errors import ApiError, ErrorCode
 from kiem.models.audit import AuditAction
@@ -23,7 +23,7 @@ from kiem.services.accounts.profile.password import replace_password
 from kiem.services.accounts.rate_limits import enforce_network_limit, enforce_rate_limit
 from kiem.services.accounts.sign_in.known_networks import remember_network
 from kiem.services.accounts.sign_in.login import clear_login_limit
-from kiem.services.accounts.users import lock_user, release_connection
+from kiem.services.accounts.users import lock_user
 from kiem.services.messages.mail import queue_password_reset
 
 RESET_LIFETIME = timedelta(hours=1)
@@ -62,7 +62,7 @@ async def reset_password(context: Context, request: ResetPasswordRequest) -> Non
         await _refuse_token(context)
     await replace_password(context, user, password_hash)
     await record_account_activity(context, user, AuditAction.UPDATE, "password_reset")
-    # The way back in for a user whose sign-in limits were exhausted, by herself or by a stranger.
+    # Restores sign-in for a user whose rate limits were exhausted, by herself or by a stranger.
     await remember_network(context, user.id)
     await clear_login_limit(context, user.email)
 
