@@ -5,11 +5,14 @@ import pytest
 from sqlalchemy import select
 
 from kiem.clock import get_now
+from kiem.context import open_context
 from kiem.models.invitation import StaffInvitation
 from kiem.models.practice import Staff, StaffRole
+from kiem.services.accounts.members import remove_member
 from tests.accounts.steps import EMAIL, fetch_audit_events, get_error
 
 INVITEE = "noor@example.org"
+LOCK_WAIT_SECONDS = 0.5
 
 
 class StaffClient:
@@ -181,6 +184,19 @@ async def test_one_admin_remains_when_two_leave_at_once(
     await asyncio.gather(change_member(client, admin), change_member(other_client, other_admin))
 
     assert len(await factory.fetch_all(select(Staff).where(Staff.role == StaffRole.ADMIN))) == 1
+
+
+async def test_removal_waits_for_an_uncommitted_removal_of_the_other_admin(
+    client, admin, factory, practice, resources
+):
+    other_admin = await factory.create_staff(practice, role=StaffRole.ADMIN)
+
+    async with open_context(resources) as context:
+        await remove_member(context, other_admin, other_admin.id)
+        removal = asyncio.create_task(client.remove_member(admin))
+        await asyncio.wait([removal], timeout=LOCK_WAIT_SECONDS)
+
+    assert get_error(await removal) == (409, "last_admin")
 
 
 async def test_changes_and_refusals_are_logged(client, admin, midwife, factory):

@@ -106,6 +106,16 @@ async def test_cursor_skips_nothing_with_concurrent_writers(create_appointment, 
     assert received_ids == {appointment["id"] for appointment in await writes}
 
 
+async def test_concurrent_writers_get_distinct_times_after_the_clock_went_back(
+    factory, scenario, create_appointment
+):
+    await factory.update(scenario.dossier, changed_at=get_now() + timedelta(hours=1))
+
+    appointments = await asyncio.gather(*(create_appointment() for _ in range(10)))
+
+    assert len({appointment["updatedAt"] for appointment in appointments}) == 10
+
+
 async def test_dossier_includes_its_practice(get_client_dossiers):
     [dossier] = await get_client_dossiers()
 
@@ -134,7 +144,9 @@ async def test_ended_session_returns_401(api, scenario, database, path):
     assert response.status_code == 401
 
 
-async def test_session_unused_for_90_days_returns_401(api, factory, scenario):
+async def test_session_unused_for_90_days_returns_401(api, factory, scenario, get_client_dossiers):
+    # Once a read is logged, the sync statement alone checks the session.
+    await get_client_dossiers()
     last_used_at = get_now() - timedelta(days=90, minutes=1)
     headers = await factory.create_headers(scenario.client.id, last_used_at=last_used_at)
 
