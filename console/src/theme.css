@@ -1,6 +1,5 @@
 @import 'tailwindcss';
-@import '@fontsource-variable/geist';
-@import '@fontsource/cormorant-garamond/700.css';
+@import './fonts.css';
 
 @theme {
   --color-*: initial;
@@ -60,13 +59,19 @@
 }
 
 @utility control {
-  @apply min-h-10 w-full rounded-field border border-input-border bg-surface px-3 text-sm;
+  @apply min-h-11 w-full rounded-field border border-input-border bg-surface px-3 text-sm;
   @apply placeholder:text-muted disabled:opacity-60 aria-invalid:border-danger;
   @apply focus-visible:-outline-offset-1;
 }
 
+/* Extends a smaller control's pointer target to 44 pixels without changing the layout. */
+@utility hit-area {
+  @apply relative after:absolute after:top-1/2 after:left-1/2 after:-translate-1/2;
+  @apply after:size-full after:min-h-11 after:min-w-11;
+}
+
 @utility link {
-  @apply rounded-sm font-medium text-primary underline-offset-4 hover:underline;
+  @apply hit-area inline-block rounded-sm font-medium text-primary underline-offset-4 hover:underline;
 }
 
 @layer base {

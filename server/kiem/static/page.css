@@ -53,9 +53,7 @@ body {
   background: var(--background);
   color: var(--text-secondary);
   font:
-    500 1rem/1.45 Quicksand,
-    ui-rounded,
-    'Segoe UI',
+    1rem/1.45 'Geist Variable',
     system-ui,
     sans-serif;
   text-align: center;

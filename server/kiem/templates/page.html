@@ -7,6 +7,9 @@
     <meta name="robots" content="noindex" />
     <title>{{ texts.overline }} · Kiem</title>
     <link rel="icon" href="/static/icon.png" />
+    {% if has_console %}
+    <link rel="stylesheet" href="/console/fonts.css" />
+    {% endif %}
     <link rel="stylesheet" href="/static/page.css" />
     <script type="module" src="/static/language.js"></script>
     <script type="module" src="/static/{{ page_name }}.js"></script>

@@ -45,6 +45,13 @@ async def test_static_files_of_the_page_exist(api, path):
     assert {(await api.get(url)).status_code for url in urls} == {200}
 
 
+@pytest.mark.parametrize("path", PAGE_PATHS)
+async def test_page_uses_the_fonts_of_the_built_console(api, settings, tmp_path, path):
+    settings.console_directory = tmp_path
+
+    assert 'href="/console/fonts.css"' in (await api.get(path)).text
+
+
 async def test_invite_page_links_to_configured_stores_only(api, settings):
     settings.ios_store_url = "https://store.example/kiem"
 

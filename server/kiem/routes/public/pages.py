@@ -37,6 +37,7 @@ def _render_page(request: Request, page_name: str, requested_language: str) -> H
         texts=texts[f"{page_name}_page"],
         page_texts=texts["page"],
         language_names=_list_language_names(),
+        has_console=settings.console_directory is not None,
         ios_store_url=settings.ios_store_url,
         android_store_url=settings.android_store_url,
     )
