@@ -7,12 +7,10 @@ from typing import Any
 from uuid import UUID
 
 from sqlalchemy import (
-    JSON,
     BigInteger,
     ColumnElement,
     Executable,
     Row,
-    SQLColumnExpression,
     Text,
     bindparam,
     cast,
@@ -26,9 +24,8 @@ from kiem.access.client import is_shared_item, refuse_client, select_client_doss
 from kiem.access.sessions import authenticate_caller
 from kiem.context import Resources, open_context
 from kiem.models.audit import AuditAction, AuditObjectType
-from kiem.models.base import Base
 from kiem.models.dossier import Dossier, DossierItem
-from kiem.schemas.base import ApiModel
+from kiem.services.columns import build_json_array
 from kiem.tokens import AccessClaims
 
 EPOCH = datetime.fromtimestamp(0, UTC)
@@ -65,22 +62,6 @@ class SyncReader:
         """Raise 401 when the session has ended, and else 404."""
         async with open_context(self.resources, self.network_address) as context:
             await refuse_client(context, await authenticate_caller(context, self.claims), activity)
-
-
-def build_json_object(
-    schema: type[ApiModel], model: type[Base], **expressions: SQLColumnExpression[Any]
-) -> ColumnElement[Any]:
-    """Render `schema` in SQL. A field comes from `expressions`, else from its `model` column."""
-    arguments: list[SQLColumnExpression[Any]] = []
-    for name, field in schema.model_fields.items():
-        arguments.append(literal_column(f"'{field.alias}'"))
-        arguments.append(expressions[name] if name in expressions else getattr(model, name))
-    return func.json_build_object(*arguments, type_=JSON)
-
-
-def build_json_array(element: SQLColumnExpression[Any]) -> ColumnElement[Any]:
-    """Aggregate `element`; no rows give an empty array."""
-    return func.coalesce(func.json_agg(element), literal_column("'[]'"))
 
 
 class SyncListQuery:

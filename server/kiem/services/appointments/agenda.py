@@ -18,9 +18,8 @@ from kiem.models.practice import Staff
 from kiem.schemas.agenda import AgendaEntry, AgendaPeriod, AttentionList, InviteProblem
 from kiem.schemas.appointments import StaffAppointment
 from kiem.schemas.dossiers import DossierReference
-from kiem.services.columns import get_schema_columns
+from kiem.services.columns import build_json_object, get_schema_columns
 from kiem.services.dossiers.invite_state import FAILED_INVITE_STATES, INVITE_STATE
-from kiem.services.sync import build_json_object
 
 MAX_AGENDA_DAYS = 31
 MAX_OVERDUE_APPOINTMENTS = 50

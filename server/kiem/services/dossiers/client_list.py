@@ -6,8 +6,8 @@ from kiem.models.dossier import Dossier
 from kiem.models.practice import Practice
 from kiem.schemas.dossiers import ClientDossier
 from kiem.schemas.practices import PracticeDetails
-from kiem.services.columns import get_schema_columns
-from kiem.services.sync import CLIENT_DOSSIERS, DOSSIER_CURSOR, SyncReader, build_json_object
+from kiem.services.columns import build_json_object, get_schema_columns
+from kiem.services.sync import CLIENT_DOSSIERS, DOSSIER_CURSOR, SyncReader
 
 SELECT_CLIENT_DOSSIERS = (
     CLIENT_DOSSIERS.join(Practice)

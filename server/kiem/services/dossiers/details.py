@@ -35,13 +35,12 @@ from kiem.services.changes import (
     find_retried_row,
     mark_dossier_changed,
 )
-from kiem.services.columns import get_schema_columns
+from kiem.services.columns import build_json_object, get_schema_columns
 from kiem.services.dossiers.invitations import revoke_misaddressed_invitation, send_invitation
 from kiem.services.dossiers.invite_state import INVITE_STATE, LATEST_INVITATION
 from kiem.services.dossiers.search import build_search_text
 from kiem.services.live import notify_client
 from kiem.services.messages.push import queue_change_push
-from kiem.services.sync import build_json_object
 
 CLIENT_VISIBLE_FIELDS = ["label", "given_name", "family_name", "start_date", "due_date"]
 

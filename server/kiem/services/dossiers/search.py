@@ -20,9 +20,8 @@ from kiem.schemas.dossiers import (
     DossierSummary,
     NextAppointment,
 )
-from kiem.services.columns import get_schema_columns
+from kiem.services.columns import build_json_object, get_schema_columns
 from kiem.services.dossiers.invite_state import INVITE_STATE, OPEN_INVITE_STATES
-from kiem.services.sync import build_json_object
 
 PHONE_PATTERN = re.compile(r"[\s\d+()./-]*\d[\s\d+()./-]*")
 SEARCH_ACTIVITY = Activity(AuditAction.SEARCH, AuditObjectType.DOSSIER)

@@ -7,8 +7,9 @@ from kiem.models.audit import AuditObjectType
 from kiem.models.media import Document, ScanImage, ScanStudy
 from kiem.schemas.documents import ClientDocument
 from kiem.schemas.scans import ClientScanImage, ClientScanStudy
+from kiem.services.columns import build_json_array, build_json_object
 from kiem.services.media.studies import IMAGE_ORDER
-from kiem.services.sync import SyncListQuery, build_json_array, build_json_object
+from kiem.services.sync import SyncListQuery
 
 _IMAGE_JSON = build_json_object(ClientScanImage, ScanImage)
 _STUDY_IMAGES_JSON = (

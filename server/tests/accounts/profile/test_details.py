@@ -6,6 +6,7 @@ async def test_profile_of_a_client(api, user, headers):
         "id": str(user.id),
         "email": EMAIL,
         "phone": None,
+        "phoneDisplay": None,
         "language": "nl",
         "pushEnabled": True,
         "isStaff": False,
