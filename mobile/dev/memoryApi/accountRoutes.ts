@@ -142,8 +142,10 @@ export function createAccountRoutes(state: ApiState): Routes {
       const { user, contactChange } = requireSession(request).account;
       if (!contactChange) throw new ErrorReply(410, 'challenge_expired');
       checkCode('code', request.input.code);
-      user[contactChange.channel === 'sms' ? 'phone' : 'email'] = contactChange.target;
-      return user;
+      const { channel, target } = contactChange;
+      const changes =
+        channel === 'sms' ? { phone: target, phoneDisplay: target } : { email: target };
+      return Object.assign(user, changes);
     },
     'POST /devices': (request) => void requireSession(request),
     'POST /feedback': (request) => void requireSession(request),

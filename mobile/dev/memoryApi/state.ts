@@ -77,6 +77,7 @@ export function createAccount(state: ApiState, email: string, password: string):
     id: createId('user'),
     email,
     phone: null,
+    phoneDisplay: null,
     language: 'en',
     pushEnabled: true,
     isStaff: false,

@@ -38,7 +38,11 @@ export function SettingsScreen({ navigation }: SettingsScreenProps<'SettingsOver
           icon="phone-portrait-outline"
           tone="success"
           title={t('settings.contact.sms.link')}
-          description={user?.phone ? isolateLeftToRight(user.phone) : t('settings.contact.noPhone')}
+          description={
+            user?.phoneDisplay
+              ? isolateLeftToRight(user.phoneDisplay)
+              : t('settings.contact.noPhone')
+          }
           onPress={() => navigation.navigate('ChangeContact', { channel: 'sms' })}
         />
         <ListRow

@@ -1,11 +1,12 @@
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import Field, StringConstraints, ValidationInfo, field_validator
+from pydantic import Field, StringConstraints, ValidationInfo, computed_field, field_validator
 
 from kiem.models.invitation import InvitationChannel
 from kiem.models.practice import StaffRole
 from kiem.models.user import DevicePlatform, FeedbackKind, Language
+from kiem.phone_numbers import format_phone_number
 from kiem.schemas.accounts.fields import ExistingPassword, TypedCode
 from kiem.schemas.base import ApiModel
 from kiem.schemas.fields import Password, RequiredText, normalize_email, normalize_phone
@@ -27,6 +28,10 @@ class Me(ApiModel):
     push_enabled: bool
     is_staff: bool
     memberships: list[StaffMembership] = Field(description="Empty for an app session.")
+
+    @computed_field
+    def phone_display(self) -> str | None:
+        return self.phone and format_phone_number(self.phone)
 
 
 class MeUpdate(ApiModel):
