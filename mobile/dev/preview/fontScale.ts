@@ -1,4 +1,5 @@
-const TEXT_SELECTOR = '[class*="css-text-"], input, textarea';
+// react-native-web gives each outermost Text this attribute; an export has no readable class names.
+const TEXT_SELECTOR = '[dir="auto"], input, textarea';
 const SCALED_PROPERTIES = ['font-size', 'line-height'];
 
 /** Reads the limit from the props of the enclosing Text, because it does not reach the DOM. */

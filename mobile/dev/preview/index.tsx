@@ -38,6 +38,12 @@ phone.gateways.PdfView = CanvasPdfView;
 phone.gateways.sharing = browserSharing;
 simulateFontScale(phone.settings.fontScale);
 
+// react-native-web ignores a switch's `thumbColor` while it is on.
+document.head.insertAdjacentHTML(
+  'beforeend',
+  '<style>div:has(+ input[role="switch"]) { background-color: white !important }</style>',
+);
+
 addEventListener('offline', () => phone.setOffline(true));
 addEventListener('online', () => phone.setOffline(false));
 

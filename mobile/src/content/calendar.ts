@@ -49,10 +49,3 @@ export function getCalendarWeek(content: CalendarContent, week: number): Calenda
 export function getCompletedWeeks(week: number): number {
   return week - 1;
 }
-
-/** Returns `weekCount` consecutive weeks, centred on `week` as far as weeks 1 and 42 allow. */
-export function getWeeksAround(week: number, weekCount: number): number[] {
-  const centredIndex = week - FIRST_WEEK - Math.floor((weekCount - 1) / 2);
-  const startIndex = Math.max(Math.min(centredIndex, CALENDAR_WEEKS.length - weekCount), 0);
-  return CALENDAR_WEEKS.slice(startIndex, startIndex + weekCount);
-}

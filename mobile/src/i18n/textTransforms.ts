@@ -10,6 +10,11 @@ export function convertToUpperCase(text: string, language: Language): string {
   return (language === 'tr' ? text.replaceAll('i', 'İ') : text).toUpperCase();
 }
 
+/** Joins the texts of one element into its accessibility label, without those that are absent. */
+export function joinLabelParts(...parts: (string | false | null | undefined)[]): string {
+  return parts.filter(Boolean).join(', ');
+}
+
 export function capitalizeFirstLetter(text: string, language: Language): string {
   return convertToUpperCase(text.charAt(0), language) + text.slice(1);
 }

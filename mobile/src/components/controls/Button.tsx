@@ -1,7 +1,7 @@
 import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
 import type { ColorName } from '../../theme/colors';
-import { CONTROL_HEIGHT, spacing, TOUCH_TARGET } from '../../theme/metrics';
+import { BAR_MAX_FONT_SCALE, CONTROL_HEIGHT, spacing, TOUCH_TARGET } from '../../theme/metrics';
 import { useIsCompactLayout } from '../../theme/useIsCompactLayout';
 import { useTheme } from '../../theme/useTheme';
 import { Icon, type IconName } from '../surfaces/Icon';
@@ -18,6 +18,8 @@ interface ButtonProps {
   /** Shows a spinner and ignores presses. */
   isBusy?: boolean;
   isDisabled?: boolean;
+  /** For a button in a bar that does not scroll: limits the growth of its text. */
+  isInBar?: boolean;
   accessibilityLabel?: string;
   style?: StyleProp<ViewStyle>;
 }
@@ -31,6 +33,7 @@ export function Button({
   icon,
   isBusy = false,
   isDisabled = false,
+  isInBar = false,
   accessibilityLabel = label,
   style,
 }: ButtonProps) {
@@ -58,6 +61,7 @@ export function Button({
         variant={size === 'small' ? 'captionStrong' : 'label'}
         color={foreground}
         align="center"
+        {...(isInBar && { maxFontSizeMultiplier: BAR_MAX_FONT_SCALE })}
         style={styles.label}
       >
         {label}

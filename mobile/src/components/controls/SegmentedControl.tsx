@@ -67,7 +67,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: TOUCH_TARGET / 2,
     paddingHorizontal: spacing.sm,
   },
-  rowSegment: { flex: 1 },
+  rowSegment: { flexGrow: 1, flexShrink: 1 },
   selected: { backgroundColor: colors.surface },
   // The dark surface is too close to the track to mark the selection.
   selectedOnDark: { backgroundColor: colors.primary },

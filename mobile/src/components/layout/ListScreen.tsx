@@ -35,6 +35,8 @@ export function ListScreen<Item>({
 }: ListScreenProps<Item>) {
   return (
     <ScreenFrame
+      title={headerProps.title}
+      onBack={headerProps.onBack}
       onRefresh={onRefresh}
       isRefreshing={isRefreshing}
       renderScrollView={(scrollProps) => (

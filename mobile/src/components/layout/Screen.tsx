@@ -22,6 +22,8 @@ export function Screen({
 }: ScreenProps) {
   return (
     <ScreenFrame
+      title={headerProps.title}
+      onBack={headerProps.onBack}
       onRefresh={onRefresh}
       isRefreshing={isRefreshing}
       renderScrollView={(scrollProps) => (

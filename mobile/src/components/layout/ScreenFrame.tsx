@@ -2,7 +2,6 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import {
   KeyboardAvoidingView,
   RefreshControl,
-  View,
   type RefreshControlProps,
   type ScrollViewProps,
 } from 'react-native';
@@ -11,6 +10,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { SCREEN_INSET, spacing } from '../../theme/metrics';
 import { useTheme } from '../../theme/useTheme';
+import type { ScreenHeaderProps } from './ScreenHeader';
+import { TopBar } from './TopBar';
 import { useBottomInset } from './useBottomInset';
 
 export interface RefreshProps {
@@ -24,13 +25,18 @@ type ScrollProps = Pick<
   'contentContainerStyle' | 'keyboardShouldPersistTaps' | 'onScroll' | 'scrollEventThrottle'
 > & { refreshControl?: ReactElement<RefreshControlProps> };
 
-interface ScreenFrameProps extends RefreshProps {
+/** The scroll offset at which the header's title has passed under the top bar. */
+const TITLE_HIDDEN_OFFSET = 64;
+
+interface ScreenFrameProps extends RefreshProps, Pick<ScreenHeaderProps, 'title' | 'onBack'> {
   renderScrollView: (scrollProps: ScrollProps) => ReactNode;
 }
 
-/** What scrolling and virtualized screens share: background, insets, keyboard and refresh. */
+/** What scrolling and virtualized screens share: top bar, insets, keyboard and refresh. */
 export function ScreenFrame({
   renderScrollView,
+  title,
+  onBack,
   onRefresh,
   isRefreshing = false,
 }: ScreenFrameProps) {
@@ -39,15 +45,20 @@ export function ScreenFrame({
   const { top } = useSafeAreaInsets();
   const bottomInset = useBottomInset();
   const [isScrolled, setIsScrolled] = useState(false);
+  const [isTitleHidden, setIsTitleHidden] = useState(false);
 
   return (
     // Android's edge-to-edge mode does not resize the window, so both platforms need the padding.
     <KeyboardAvoidingView behavior="padding" style={styles.frame}>
+      <TopBar isOpaque={isScrolled} title={isTitleHidden ? title : undefined} onBack={onBack} />
       {renderScrollView({
         contentContainerStyle: [styles.content, { paddingBottom: bottomInset + spacing.xxl }],
         keyboardShouldPersistTaps: 'handled',
         scrollEventThrottle: 32,
-        onScroll: (event) => setIsScrolled(event.nativeEvent.contentOffset.y > spacing.sm),
+        onScroll: ({ nativeEvent: { contentOffset } }) => {
+          setIsScrolled(contentOffset.y > spacing.sm);
+          setIsTitleHidden(contentOffset.y > TITLE_HIDDEN_OFFSET);
+        },
         refreshControl: onRefresh && (
           <RefreshControl
             refreshing={isRefreshing}
@@ -59,7 +70,6 @@ export function ScreenFrame({
           />
         ),
       })}
-      {isScrolled && <View style={[styles.statusBarCover, { height: top }]} />}
     </KeyboardAvoidingView>
   );
 }
@@ -67,11 +77,4 @@ export function ScreenFrame({
 const useStyles = createThemedStyles((colors) => ({
   frame: { flex: 1, backgroundColor: colors.background },
   content: { flexGrow: 1, paddingHorizontal: SCREEN_INSET },
-  statusBarCover: {
-    position: 'absolute',
-    top: 0,
-    start: 0,
-    end: 0,
-    backgroundColor: colors.background,
-  },
 }));

@@ -1,11 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { usePreferences } from '../../hooks/device/usePreferences';
 import { ILLUSTRATIONS } from '../../theme/illustrations';
-import { SCREEN_INSET, spacing } from '../../theme/metrics';
-import { IconButton } from '../controls/IconButton';
+import { SCREEN_INSET, spacing, TOUCH_TARGET } from '../../theme/metrics';
 import { Illustration } from '../surfaces/Illustration';
 import { AppText } from '../text/AppText';
 import { Heading } from '../text/Heading';
@@ -31,7 +29,6 @@ export function ScreenHeader({
   onBack,
   hasArt = onBack !== undefined,
 }: ScreenHeaderProps) {
-  const { t } = useTranslation();
   const { top } = useSafeAreaInsets();
   const { width } = useWindowDimensions();
   const { isRightToLeft } = usePreferences();
@@ -46,9 +43,7 @@ export function ScreenHeader({
           style={[styles.art, isRightToLeft && styles.mirrored]}
         />
       )}
-      {onBack && (
-        <IconButton icon="chevron-back" accessibilityLabel={t('common.back')} onPress={onBack} />
-      )}
+      {onBack && <View style={styles.backButtonSpace} />}
       {title ? (
         <View style={styles.texts}>
           {overline ? <Overline style={hasArt && styles.besideArt}>{overline}</Overline> : null}
@@ -67,6 +62,7 @@ export function ScreenHeader({
 const styles = StyleSheet.create({
   art: { position: 'absolute', top: 0, end: -SCREEN_INSET },
   mirrored: { transform: [{ scaleX: -1 }] },
+  backButtonSpace: { height: TOUCH_TARGET },
   texts: { gap: 2, paddingTop: spacing.lg, paddingBottom: spacing.xs },
   besideArt: { marginEnd: 64 },
   description: { marginTop: spacing.sm },

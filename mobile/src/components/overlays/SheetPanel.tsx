@@ -1,17 +1,20 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { FadeIn, FadeOut, SlideInDown, SlideOutDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Tone } from '../../theme/colors';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { radius, spacing } from '../../theme/metrics';
+import { useIsCompactLayout } from '../../theme/useIsCompactLayout';
 import { IconButton } from '../controls/IconButton';
 import { useAnnouncement } from '../feedback/useAnnouncement';
 import type { IconName } from '../surfaces/Icon';
 import { IconSquare } from '../surfaces/IconSquare';
 import { Heading } from '../text/Heading';
+import { useDragToClose } from './useDragToClose';
 
 export interface SheetPanelProps {
   title: string;
@@ -36,6 +39,9 @@ export function SheetPanel({
   const { t } = useTranslation();
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
+  const isCompact = useIsCompactLayout();
+  const [isScrolled, setIsScrolled] = useState(false);
+  const { gesture, dragStyle } = useDragToClose(onClose, !isScrolled);
   useAnnouncement(title);
 
   return (
@@ -54,22 +60,33 @@ export function SheetPanel({
         onAccessibilityEscape={onClose}
         entering={SlideInDown.duration(TRANSITION_MS)}
         exiting={SlideOutDown.duration(TRANSITION_MS)}
-        style={[styles.panel, { marginTop: top + spacing.xxl }]}
+        style={[styles.slider, { marginTop: top + spacing.xxl }]}
       >
-        <ScrollView
-          alwaysBounceVertical={false}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[styles.content, { paddingBottom: bottom + spacing.lg }]}
-        >
-          {icon && <IconSquare icon={icon} tone={tone} />}
-          <View style={styles.titleRow}>
-            <Heading style={styles.title}>{title}</Heading>
-            {hasCloseButton && (
-              <IconButton icon="close" accessibilityLabel={t('common.close')} onPress={onClose} />
-            )}
-          </View>
-          {children}
-        </ScrollView>
+        <GestureDetector gesture={gesture}>
+          <Animated.View style={[styles.panel, dragStyle]}>
+            <View style={styles.handle} />
+            <ScrollView
+              bounces={false}
+              scrollEventThrottle={32}
+              onScroll={(event) => setIsScrolled(event.nativeEvent.contentOffset.y > 0)}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={[styles.content, { paddingBottom: bottom + spacing.lg }]}
+            >
+              {icon && !isCompact && <IconSquare icon={icon} tone={tone} />}
+              <View style={styles.titleRow}>
+                <Heading style={styles.title}>{title}</Heading>
+                {hasCloseButton && (
+                  <IconButton
+                    icon="close"
+                    accessibilityLabel={t('common.close')}
+                    onPress={onClose}
+                  />
+                )}
+              </View>
+              {children}
+            </ScrollView>
+          </Animated.View>
+        </GestureDetector>
       </Animated.View>
     </KeyboardAvoidingView>
   );
@@ -78,6 +95,8 @@ export function SheetPanel({
 const useStyles = createThemedStyles((colors) => ({
   overlay: { ...StyleSheet.absoluteFill, justifyContent: 'flex-end' },
   scrim: { ...StyleSheet.absoluteFill, backgroundColor: colors.scrim },
+  // The slide transition would overwrite the drag's transform, so each has a view of its own.
+  slider: { flexShrink: 1 },
   panel: {
     flexShrink: 1,
     overflow: 'hidden',
@@ -85,7 +104,15 @@ const useStyles = createThemedStyles((colors) => ({
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
   },
-  content: { gap: spacing.md, padding: spacing.xxl },
+  handle: {
+    alignSelf: 'center',
+    width: 40,
+    height: 5,
+    marginVertical: 10,
+    borderRadius: radius.full,
+    backgroundColor: colors.border,
+  },
+  content: { gap: spacing.md, paddingHorizontal: spacing.xxl },
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   title: { flex: 1 },
 }));

@@ -8,13 +8,15 @@ import { AppText } from '../text/AppText';
 interface BadgeProps {
   label: string;
   tone?: Tone;
+  /** On a tinted card the badge takes the surface colour, or it would vanish. */
+  isOnTint?: boolean;
 }
 
-export function Badge({ label, tone = 'primary' }: BadgeProps) {
+export function Badge({ label, tone = 'primary', isOnTint }: BadgeProps) {
   const { colors } = useTheme();
   const { foreground, container } = TONES[tone];
   return (
-    <View style={[styles.badge, { backgroundColor: colors[container] }]}>
+    <View style={[styles.badge, { backgroundColor: colors[isOnTint ? 'surface' : container] }]}>
       <AppText variant="small" color={foreground}>
         {label}
       </AppText>

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type PressableProps } from 'react-native';
 
-import { isolateLeftToRight } from '../../i18n/textTransforms';
+import { isolateLeftToRight, joinLabelParts } from '../../i18n/textTransforms';
 import type { Tone } from '../../theme/colors';
 import { CONTROL_HEIGHT, spacing } from '../../theme/metrics';
 import { useIsCompactLayout } from '../../theme/useIsCompactLayout';
@@ -41,7 +41,7 @@ export function ListRow({
   ...pressableProps
 }: ListRowProps) {
   const isCompact = useIsCompactLayout();
-  const accessibilityLabel = [label, title, description].filter(Boolean).join(', ');
+  const accessibilityLabel = joinLabelParts(label, title, description);
   const content = (
     <>
       {icon && !isCompact && <IconSquare icon={icon} tone={tone} />}

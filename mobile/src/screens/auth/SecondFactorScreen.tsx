@@ -19,13 +19,17 @@ export function SecondFactorScreen({ navigation, route }: RootScreenProps<'Secon
   const { t } = useTranslation();
   const { verifySecondFactor, resendSecondFactor } = useSignIn();
   const [isExpired, setIsExpired] = useState(false);
+  // Each new code gets an empty form.
+  const [challengeCount, setChallengeCount] = useState(1);
   const { challengeToken, method, maskedTarget } = route.params.challenge;
   const channel = method === 'sms' ? 'sms' : 'email';
 
   async function advanceChallenge(request: Promise<Schema<'SecondFactorChallenge'> | null>) {
     try {
       const challenge = await request;
-      if (challenge) navigation.setParams({ challenge });
+      if (!challenge) return;
+      navigation.setParams({ challenge });
+      setChallengeCount((count) => count + 1);
     } catch (error) {
       setIsExpired(getErrorCode(error) === 'challenge_expired');
       throw error;
@@ -48,7 +52,7 @@ export function SecondFactorScreen({ navigation, route }: RootScreenProps<'Secon
         <>
           <CodeSentNotice channel={channel} target={maskedTarget ?? ''} />
           <VerificationCodeForm
-            key={`${challengeToken}:${channel}`}
+            key={challengeCount}
             onVerify={(code) => advanceChallenge(verifySecondFactor(challengeToken, code))}
           />
           <View>

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/controls/Button';
 import { Banner } from '../../components/feedback/Banner';
 import { EmailField } from '../../components/fields/EmailField';
-import { PasswordField } from '../../components/fields/PasswordField';
 import { SubmitButton } from '../../components/forms/SubmitButton';
 import { useSubmit } from '../../components/forms/useSubmit';
 import { Screen } from '../../components/layout/Screen';
@@ -13,7 +12,8 @@ import { usePendingInviteCode } from '../../hooks/account/usePendingInviteCode';
 import { useSignIn } from '../../hooks/account/useSignIn';
 import type { RootScreenProps } from '../../navigation/routes';
 import { spacing } from '../../theme/metrics';
-import { createCurrentPasswordRules, createEmailRules } from './fields/rules';
+import { CurrentPasswordField } from './fields/CurrentPasswordField';
+import { createEmailRules } from './fields/rules';
 
 export function SignInScreen({ navigation, route }: RootScreenProps<'SignIn'>) {
   const { t } = useTranslation();
@@ -45,12 +45,10 @@ export function SignInScreen({ navigation, route }: RootScreenProps<'SignIn'>) {
         submitBehavior="submit"
         onSubmitEditing={() => form.setFocus('password')}
       />
-      <PasswordField
+      <CurrentPasswordField
         control={form.control}
         name="password"
         label={t('auth.fields.password')}
-        rules={createCurrentPasswordRules(t)}
-        autoComplete="current-password"
         returnKeyType="go"
         onSubmitEditing={submission.submit}
       />

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { Button } from '../../components/controls/Button';
 import { SegmentedControl } from '../../components/controls/SegmentedControl';
+import { useAnnouncement } from '../../components/feedback/useAnnouncement';
 import { Sheet } from '../../components/overlays/Sheet';
 import { Card } from '../../components/surfaces/Card';
 import { AppText } from '../../components/text/AppText';
@@ -29,6 +30,7 @@ export function WeekPage({ week, onSelectWeek }: WeekPageProps) {
   const calendarWeek = getCalendarWeek(content, week);
   const [topic, setTopic] = useState<(typeof TOPICS)[number]>('baby');
   const [isPickerOpen, setIsPickerOpen] = useState(false);
+  useAnnouncement(calendarWeek.title);
 
   function selectPickedWeek(pickedWeek: number) {
     setIsPickerOpen(false);
@@ -39,14 +41,14 @@ export function WeekPage({ week, onSelectWeek }: WeekPageProps) {
     <>
       <WeekStrip selectedWeek={week} onSelect={onSelectWeek} />
       <SizeCard week={week} comparisons={content.comparisons} />
-      <SegmentedControl
-        options={TOPICS.map((value) => ({ value, label: t(`extras.topics.${value}`) }))}
-        value={topic}
-        onChange={setTopic}
-      />
       <Card style={styles.topic}>
-        <Heading variant="cardTitle">{calendarWeek.title}</Heading>
-        <AppText color="textSecondary">{calendarWeek[topic]}</AppText>
+        <Heading>{calendarWeek.title}</Heading>
+        <SegmentedControl
+          options={TOPICS.map((value) => ({ value, label: t(`extras.topics.${value}`) }))}
+          value={topic}
+          onChange={setTopic}
+        />
+        <AppText>{calendarWeek[topic]}</AppText>
       </Card>
       <Button
         variant="outlined"
@@ -68,5 +70,5 @@ export function WeekPage({ week, onSelectWeek }: WeekPageProps) {
 }
 
 const styles = StyleSheet.create({
-  topic: { gap: spacing.sm },
+  topic: { gap: spacing.md },
 });

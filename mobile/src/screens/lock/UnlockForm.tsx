@@ -4,12 +4,11 @@ import { useTranslation } from 'react-i18next';
 
 import { getErrorCode, type ApiErrorCode } from '../../api/ApiError';
 import { Button } from '../../components/controls/Button';
-import { PasswordField } from '../../components/fields/PasswordField';
 import { SubmitButton } from '../../components/forms/SubmitButton';
 import { useAction } from '../../components/forms/useAction';
 import { useSubmit } from '../../components/forms/useSubmit';
 import { useLock } from '../../hooks/account/useLock';
-import { createCurrentPasswordRules } from '../auth/fields/rules';
+import { CurrentPasswordField } from '../auth/fields/CurrentPasswordField';
 import { useUnlockPrompt } from './useUnlockPrompt';
 
 // The phone's passcode stands in only while the server cannot verify the password.
@@ -42,12 +41,10 @@ export function UnlockForm({ isAutoFocused }: { isAutoFocused: boolean }) {
 
   return (
     <>
-      <PasswordField
+      <CurrentPasswordField
         control={form.control}
         name="password"
         label={t('auth.fields.password')}
-        rules={createCurrentPasswordRules(t)}
-        autoComplete="current-password"
         autoFocus={isAutoFocused}
         returnKeyType="go"
         onSubmitEditing={submission.submit}

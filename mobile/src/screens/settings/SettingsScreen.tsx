@@ -18,7 +18,7 @@ export function SettingsScreen({ navigation }: SettingsScreenProps<'SettingsOver
   const { user } = useSession();
 
   return (
-    <Screen overline={t('settings.overline')} title={t('settings.title')} hasArt>
+    <Screen overline={t('settings.overline')} title={t('settings.title')}>
       <ListGroup>
         <LanguageRow />
         <AppearanceRow />

@@ -20,10 +20,6 @@ export function createEmailRules(t: TFunction) {
   };
 }
 
-export function createCurrentPasswordRules(t: TFunction) {
-  return { required: t('auth.fields.passwordRequired') };
-}
-
 export function createNewPasswordRules(t: TFunction) {
   return {
     validate: {

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Badge } from '../../../components/surfaces/Badge';
 import { Card } from '../../../components/surfaces/Card';
 import { AppText } from '../../../components/text/AppText';
+import { joinLabelParts } from '../../../i18n/textTransforms';
 import { useDateFormatter } from '../../../i18n/useDateFormatter';
 import { ItemRow } from '../shared/ItemRow';
 import { ItemTitle } from '../shared/ItemTitle';
@@ -20,17 +21,16 @@ interface AppointmentCardProps {
 export function AppointmentCard({ appointment, isNew, onPress }: AppointmentCardProps) {
   const { t } = useTranslation();
   const formatDate = useDateFormatter();
-  const { title, date, timeRange, timing, location, status } = useAppointmentTexts(appointment);
-  const accessibilityLabel = [
+  const { title, date, timeRange, timeSummary, location, status } =
+    useAppointmentTexts(appointment);
+  const accessibilityLabel = joinLabelParts(
     title,
     formatDate(date, 'weekdayDate'),
     timeRange,
     location,
     status,
     isNew && t('care.new'),
-  ]
-    .filter(Boolean)
-    .join(', ');
+  );
 
   return (
     <Card accessibilityLabel={accessibilityLabel} onPress={onPress}>
@@ -40,7 +40,7 @@ export function AppointmentCard({ appointment, isNew, onPress }: AppointmentCard
           <Badge label={status} tone={STATUS_TONES[appointment.status]} />
         </ItemTitle>
         <AppText variant="caption" color="textSecondary">
-          {timing ? `${timeRange} · ${timing}` : timeRange}
+          {timeSummary}
         </AppText>
         <AppText variant="caption" color="textSecondary" numberOfLines={2}>
           {location}

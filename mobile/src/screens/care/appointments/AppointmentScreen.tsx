@@ -13,7 +13,7 @@ import { ListRow } from '../../../components/surfaces/ListRow';
 import { AppText } from '../../../components/text/AppText';
 import { useAppointments } from '../../../hooks/care/useAppointments';
 import { useExternalApps } from '../../../hooks/device/useExternalApps';
-import { capitalizeFirstLetter } from '../../../i18n/textTransforms';
+import { capitalizeFirstLetter, isolateLeftToRight } from '../../../i18n/textTransforms';
 import { useDateFormatter } from '../../../i18n/useDateFormatter';
 import { useLanguage } from '../../../i18n/useLanguage';
 import type { CareScreenProps } from '../../../navigation/routes';
@@ -25,6 +25,7 @@ import { useRequiredDossier } from '../shared/useRequiredDossier';
 import { useSharedItem } from '../shared/useSharedItem';
 import { STATUS_TONES } from './appointmentTones';
 import { DateSquare } from './DateSquare';
+import { DirectionsButton } from './DirectionsButton';
 import { useAppointmentTexts } from './useAppointmentTexts';
 
 export function AppointmentScreen({ navigation, route }: CareScreenProps<'Appointment'>) {
@@ -53,8 +54,8 @@ function AppointmentDetails({ appointment, isUpcoming, onBack }: AppointmentDeta
   const { practice } = useRequiredDossier();
   const { showToast } = useOverlays();
   const { addToCalendar } = useExternalApps();
-  const { openDirections, callNumber } = useContactActions();
-  const { title, date, timeRange, timing, location, status } = useAppointmentTexts(appointment);
+  const { callNumber } = useContactActions();
+  const { title, date, timeSummary, location, status } = useAppointmentTexts(appointment);
   const { startsAt, previousStartsAt, durationMin, note } = appointment;
   const address = appointment.location ?? formatAddress(practice);
 
@@ -97,17 +98,13 @@ function AppointmentDetails({ appointment, isUpcoming, onBack }: AppointmentDeta
             <Badge label={status} tone={STATUS_TONES[appointment.status]} />
           </View>
         </View>
-        <ListRow
-          icon="time-outline"
-          label={t('care.appointments.time')}
-          title={timing ? `${timeRange} · ${timing}` : timeRange}
-        />
+        <ListRow icon="time-outline" label={t('care.appointments.time')} title={timeSummary} />
         <ListRow
           icon="location-outline"
           tone="success"
           label={t('care.appointments.location')}
           title={location}
-          description={appointment.location ? undefined : address}
+          description={appointment.location ? undefined : isolateLeftToRight(address)}
         />
       </ListGroup>
       {note ? <NoteCard title={t('care.appointments.note')} text={note} /> : null}
@@ -118,12 +115,7 @@ function AppointmentDetails({ appointment, isUpcoming, onBack }: AppointmentDeta
             label={t('care.appointments.addToCalendar')}
             onPress={openCalendar}
           />
-          <Button
-            variant="outlined"
-            icon="navigate-outline"
-            label={t('care.appointments.directions')}
-            onPress={() => openDirections(address)}
-          />
+          <DirectionsButton practice={practice} location={appointment.location} />
         </>
       )}
       <Button

@@ -50,17 +50,21 @@ test('the calendar event has a neutral title and no note', async () => {
 });
 
 test.each([
-  [null, 'Lindelaan 12, 3511 AB Utrecht'],
-  ['Echocentrum Oost', 'Echocentrum Oost'],
-])('directions for location %s lead to %s', async (location, expectedAddress) => {
-  const { phone } = await openAppointment({ location });
+  [null, [], 'Lindelaan 12, 3511 AB Utrecht'],
+  ['Echocentrum Oost', [/^Location/], 'Echocentrum Oost'],
+  ['Room 2', [/Lindelaan 12/], 'Lindelaan 12, 3511 AB Utrecht'],
+])(
+  'directions for location %s and choice %s lead to %s',
+  async (location, choices, expectedAddress) => {
+    const { phone } = await openAppointment({ location });
 
-  await pressButtons('Directions');
+    await pressButtons('Directions', ...choices);
 
-  expect(phone.log.openedUrls).toEqual([
-    expect.stringContaining(encodeURIComponent(expectedAddress)),
-  ]);
-});
+    expect(phone.log.openedUrls).toEqual([
+      expect.stringContaining(encodeURIComponent(expectedAddress)),
+    ]);
+  },
+);
 
 test('an appointment that is unshared while open leaves the screen', async () => {
   const { api, phone, appointment } = await openAppointment({ note: 'Bring your ID' });

@@ -25,24 +25,26 @@ export function useAppointmentTexts(appointment: Schema<'ClientAppointment'>) {
     return isScanKind(scanKind) ? translateScanKind(t, scanKind) : `${typeName} · ${scanKind}`;
   }
 
-  /** Returns a countdown for a planned appointment that is near, else its pregnancy week. */
-  function getTiming(): string | null {
-    if (dossier.archivedAt) return null;
+  /** Returns null unless the appointment is planned and near. */
+  function getCountdown(): string | null {
     const dayCount = countDaysBetween(today, date);
-    if (status !== 'planned' || dayCount < 0 || dayCount > MAX_COUNTDOWN_DAYS) {
-      return t('care.appointments.inWeek', { week: getPregnancyWeek(dossier.startDate, date) });
-    }
+    if (status !== 'planned' || dayCount < 0 || dayCount > MAX_COUNTDOWN_DAYS) return null;
     if (dayCount === 0) return t('care.appointments.today');
     if (dayCount === 1) return t('care.appointments.tomorrow');
     return t('care.appointments.inDays', { count: dayCount });
   }
 
+  const timeRange = `${startTime} – ${getPracticeClockTime(addMinutes(startsAt, durationMin))}`;
+  const countdown = getCountdown();
+  const week = t('care.appointments.inWeek', { week: getPregnancyWeek(dossier.startDate, date) });
+
   return {
     title: getTitle(),
-    timing: getTiming(),
     date,
     startTime,
-    timeRange: `${startTime} – ${getPracticeClockTime(addMinutes(startsAt, durationMin))}`,
+    timeRange,
+    timeSummary: dossier.archivedAt ? timeRange : `${timeRange} · ${countdown ?? week}`,
+    countdown,
     location: location ?? t('care.appointments.atPractice'),
     status: t(`care.appointments.statuses.${status}`),
   };

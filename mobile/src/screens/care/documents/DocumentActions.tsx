@@ -30,12 +30,14 @@ export function DocumentActions({ document }: { document: Schema<'ClientDocument
     <View style={[styles.bar, { paddingBottom: bottom + spacing.md }]}>
       <Button
         variant="outlined"
+        isInBar
         icon="download-outline"
         label={t('care.documents.save')}
         onPress={() => setPendingAction('save')}
         style={styles.button}
       />
       <Button
+        isInBar
         icon="share-outline"
         label={t('care.documents.share')}
         onPress={() => setPendingAction('share')}

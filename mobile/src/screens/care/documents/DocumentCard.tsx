@@ -10,6 +10,7 @@ import { IconSquare } from '../../../components/surfaces/IconSquare';
 import { AppText } from '../../../components/text/AppText';
 import { useIsMediaCached } from '../../../hooks/care/useIsMediaCached';
 import { useSyncStatus } from '../../../hooks/care/useSyncStatus';
+import { joinLabelParts } from '../../../i18n/textTransforms';
 import { useDateFormatter } from '../../../i18n/useDateFormatter';
 import { spacing } from '../../../theme/metrics';
 import { ItemRow } from '../shared/ItemRow';
@@ -40,9 +41,14 @@ export function DocumentCard({ document, isNew, onPress }: DocumentCardProps) {
   return (
     <Card
       tone={isPregnancyCard ? 'accent' : undefined}
-      accessibilityLabel={[title, practiceTitle, summary, newText, savedText, unavailableText]
-        .filter(Boolean)
-        .join(', ')}
+      accessibilityLabel={joinLabelParts(
+        title,
+        practiceTitle,
+        summary,
+        newText,
+        savedText,
+        unavailableText,
+      )}
       onPress={onPress}
     >
       <ItemRow
@@ -55,7 +61,7 @@ export function DocumentCard({ document, isNew, onPress }: DocumentCardProps) {
         }
       >
         <ItemTitle title={title}>
-          {newText ? <Badge label={newText} tone="accent" /> : null}
+          {newText ? <Badge label={newText} tone="accent" isOnTint={isPregnancyCard} /> : null}
         </ItemTitle>
         {practiceTitle ? <AppText variant="caption">{practiceTitle}</AppText> : null}
         <AppText variant="caption" color="textSecondary">

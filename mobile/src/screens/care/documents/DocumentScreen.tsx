@@ -6,6 +6,7 @@ import { ScrollView, View } from 'react-native';
 import { Button } from '../../../components/controls/Button';
 import { EmptyState } from '../../../components/feedback/EmptyState';
 import { Skeleton, SkeletonBlock } from '../../../components/feedback/Skeleton';
+import { useAnnouncement } from '../../../components/feedback/useAnnouncement';
 import { Card } from '../../../components/surfaces/Card';
 import { useDocuments } from '../../../hooks/care/useDocuments';
 import { useMediaFile } from '../../../hooks/care/useMediaFile';
@@ -44,6 +45,7 @@ function DocumentViewer({ document, onClose }: DocumentViewerProps) {
   const [hasRenderFailed, setHasRenderFailed] = useState(false);
   const title = getDocumentTitle(t, document);
   const isShown = uri !== null && !hasRenderFailed;
+  useAnnouncement(isShown || status === 'loading' ? undefined : failure.title);
 
   return (
     <View style={styles.screen}>

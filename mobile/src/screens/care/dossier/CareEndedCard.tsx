@@ -5,6 +5,7 @@ import { Card } from '../../../components/surfaces/Card';
 import { Illustration } from '../../../components/surfaces/Illustration';
 import { AppText } from '../../../components/text/AppText';
 import { Overline } from '../../../components/text/Overline';
+import { joinLabelParts } from '../../../i18n/textTransforms';
 import { ILLUSTRATIONS } from '../../../theme/illustrations';
 import { spacing } from '../../../theme/metrics';
 import { ItemRow } from '../shared/ItemRow';
@@ -16,7 +17,7 @@ export function CareEndedCard({ onPress }: { onPress: () => void }) {
   const message = t('care.pregnancy.endedMessage');
   return (
     <Card
-      accessibilityLabel={[t('care.dossier.open'), overline, message].join(', ')}
+      accessibilityLabel={joinLabelParts(t('care.dossier.open'), overline, message)}
       onPress={onPress}
     >
       <Illustration source={ILLUSTRATIONS.careEnded} width={150} style={styles.illustration} />

@@ -7,6 +7,7 @@ import { Icon } from '../../../components/surfaces/Icon';
 import { Illustration } from '../../../components/surfaces/Illustration';
 import { AppText } from '../../../components/text/AppText';
 import { Overline } from '../../../components/text/Overline';
+import { joinLabelParts } from '../../../i18n/textTransforms';
 import { ILLUSTRATIONS } from '../../../theme/illustrations';
 import { spacing } from '../../../theme/metrics';
 import { useIsCompactLayout, useIsNarrowLayout } from '../../../theme/useIsCompactLayout';
@@ -28,9 +29,13 @@ export function WeekCard({ dossier, onPress }: WeekCardProps) {
   const { trimester, elapsedDayCount, trimesterText, weekText, ageText, dueText, countdownText } =
     usePregnancySummary(dossier);
   const displayVariant = weekText.length > MAX_DISPLAY_LENGTH ? 'displaySmall' : 'display';
-  const accessibilityLabel = [t('care.dossier.open'), weekText, ageText, dueText, countdownText]
-    .filter(Boolean)
-    .join(', ');
+  const accessibilityLabel = joinLabelParts(
+    t('care.dossier.open'),
+    weekText,
+    ageText,
+    dueText,
+    countdownText,
+  );
 
   return (
     <Card accessibilityLabel={accessibilityLabel} onPress={onPress}>

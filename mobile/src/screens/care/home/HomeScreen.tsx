@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button } from '../../../components/controls/Button';
 import { SkeletonRows } from '../../../components/feedback/Skeleton';
 import { Screen } from '../../../components/layout/Screen';
 import { Heading } from '../../../components/text/Heading';
@@ -21,6 +20,7 @@ import { AppointmentNotice } from './AppointmentNotice';
 import { HomeTiles, HomeTilesSkeleton } from './HomeTiles';
 import { NextAppointmentCard } from './NextAppointmentCard';
 import { PushExplanation } from './PushExplanation';
+import { UrgentBar } from './UrgentBar';
 
 function getGreeting(hour: number) {
   if (hour < 6) return 'hello';
@@ -41,52 +41,48 @@ export function HomeScreen({ navigation }: CareScreenProps<'Home'>) {
     navigation.navigate('Appointment', { appointmentId });
 
   return (
-    <Screen gap={10} isRefreshing={isRefreshing} onRefresh={refresh}>
-      <View style={styles.header}>
-        <DossierSwitcher onEnterCode={() => navigation.navigate('AcceptInvite')} />
-        <Heading variant="title" style={styles.greeting}>
-          {t(`care.home.${isInCare ? getGreeting(hour) : 'hello'}`, { name: dossier.givenName })}
-        </Heading>
-      </View>
-      <SyncBanner />
-      {notices.map((notice) => (
-        <AppointmentNotice
-          key={notice.appointment.id}
-          {...notice}
-          onView={() => openAppointment(notice.appointment.id)}
-          onDismiss={() => dismissNotice(notice)}
-        />
-      ))}
-      {isInCare ? (
-        <WeekCard dossier={dossier} onPress={openDossier} />
-      ) : (
-        <CareEndedCard onPress={openDossier} />
-      )}
-      <SyncedContent
-        skeleton={
-          <>
-            <SkeletonRows rowCount={1} />
-            <HomeTilesSkeleton />
-          </>
-        }
-      >
-        {isInCare && nextAppointment && (
-          <NextAppointmentCard
-            appointment={nextAppointment}
-            onPress={() => openAppointment(nextAppointment.id)}
+    <>
+      <Screen gap={10} isRefreshing={isRefreshing} onRefresh={refresh}>
+        <View style={styles.header}>
+          <DossierSwitcher onEnterCode={() => navigation.navigate('AcceptInvite')} />
+          <Heading variant="title" style={styles.greeting}>
+            {t(`care.home.${isInCare ? getGreeting(hour) : 'hello'}`, { name: dossier.givenName })}
+          </Heading>
+        </View>
+        <SyncBanner />
+        {notices.map((notice) => (
+          <AppointmentNotice
+            key={notice.appointment.id}
+            {...notice}
+            onView={() => openAppointment(notice.appointment.id)}
+            onDismiss={() => dismissNotice(notice)}
           />
+        ))}
+        {isInCare ? (
+          <WeekCard dossier={dossier} onPress={openDossier} />
+        ) : (
+          <CareEndedCard onPress={openDossier} />
         )}
-        {isInCare && <PushExplanation />}
-        <HomeTiles onOpen={(screenName) => navigation.navigate(screenName)} />
-      </SyncedContent>
-      <Button
-        variant="outlined"
-        tone="danger"
-        icon="call-outline"
-        label={t('care.home.urgent')}
-        onPress={() => navigation.navigate('Urgent')}
-      />
-    </Screen>
+        <SyncedContent
+          skeleton={
+            <>
+              <SkeletonRows rowCount={1} />
+              <HomeTilesSkeleton />
+            </>
+          }
+        >
+          {isInCare && nextAppointment && (
+            <NextAppointmentCard
+              appointment={nextAppointment}
+              onPress={() => openAppointment(nextAppointment.id)}
+            />
+          )}
+          {isInCare && <PushExplanation />}
+          <HomeTiles onOpen={(screenName) => navigation.navigate(screenName)} />
+        </SyncedContent>
+      </Screen>
+      <UrgentBar onPress={() => navigation.navigate('Urgent')} />
+    </>
   );
 }
 

@@ -6,6 +6,7 @@ import { Card } from '../../../components/surfaces/Card';
 import type { IconName } from '../../../components/surfaces/Icon';
 import { IconSquare } from '../../../components/surfaces/IconSquare';
 import { AppText } from '../../../components/text/AppText';
+import { joinLabelParts } from '../../../i18n/textTransforms';
 import type { Tone } from '../../../theme/colors';
 import { spacing } from '../../../theme/metrics';
 import { useIsNarrowLayout } from '../../../theme/useIsCompactLayout';
@@ -25,7 +26,7 @@ export function HomeTile({ title, summary, icon, tone, newCount = 0, onPress }: 
   const newText = newCount > 0 ? t('care.home.newCount', { count: newCount }) : null;
   return (
     <Card
-      accessibilityLabel={[title, summary, newText].filter(Boolean).join(', ')}
+      accessibilityLabel={joinLabelParts(title, summary, newText)}
       onPress={onPress}
       style={styles.tile}
     >

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { Card } from '../../../components/surfaces/Card';
 import { AppText } from '../../../components/text/AppText';
 import { Overline } from '../../../components/text/Overline';
+import { joinLabelParts } from '../../../i18n/textTransforms';
 import { useDateFormatter } from '../../../i18n/useDateFormatter';
 import { spacing } from '../../../theme/metrics';
 import { DateSquare } from '../appointments/DateSquare';
@@ -19,12 +20,14 @@ interface NextAppointmentCardProps {
 export function NextAppointmentCard({ appointment, onPress }: NextAppointmentCardProps) {
   const { t } = useTranslation();
   const formatDate = useDateFormatter();
-  const { title, date, startTime } = useAppointmentTexts(appointment);
+  const { title, date, startTime, countdown } = useAppointmentTexts(appointment);
   const overline = t('care.home.nextAppointment');
-  const dateAndTime = `${formatDate(date, 'dayMonth')} · ${startTime}`;
+  const dateAndTime = [formatDate(date, 'dayMonth'), startTime, countdown]
+    .filter(Boolean)
+    .join(' · ');
   return (
     <Card
-      accessibilityLabel={[overline, title, dateAndTime].join(', ')}
+      accessibilityLabel={joinLabelParts(overline, title, dateAndTime)}
       onPress={onPress}
       style={styles.card}
     >

@@ -1,15 +1,13 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../../components/controls/Button';
-import { useOverlays } from '../../../components/overlays/OverlayProvider';
+import { useAction } from '../../../components/forms/useAction';
 import { Card } from '../../../components/surfaces/Card';
 import { Illustration } from '../../../components/surfaces/Illustration';
 import { AppText } from '../../../components/text/AppText';
 import { Heading } from '../../../components/text/Heading';
 import { usePushSettings } from '../../../hooks/account/usePushSettings';
-import { translateError } from '../../../i18n/errorMessages';
 import { ILLUSTRATIONS } from '../../../theme/illustrations';
 import { spacing } from '../../../theme/metrics';
 import { useIsNarrowLayout } from '../../../theme/useIsCompactLayout';
@@ -17,21 +15,10 @@ import { useIsNarrowLayout } from '../../../theme/useIsCompactLayout';
 /** Explains notifications before the system asks for the permission, which it does only once. */
 export function PushExplanation() {
   const { t } = useTranslation();
-  const { showToast } = useOverlays();
   const { shouldExplain, enablePush, dismissExplanation } = usePushSettings();
   const isNarrow = useIsNarrowLayout();
-  const [isBusy, setIsBusy] = useState(false);
+  const { runAction, isRunning } = useAction();
   if (!shouldExplain) return null;
-
-  async function requestPermission() {
-    setIsBusy(true);
-    try {
-      await enablePush();
-    } catch (error) {
-      showToast(translateError(t, error), 'error');
-    }
-    setIsBusy(false);
-  }
 
   return (
     <Card style={styles.card}>
@@ -48,8 +35,8 @@ export function PushExplanation() {
         <Button
           size="small"
           label={t('care.home.pushAccept')}
-          isBusy={isBusy}
-          onPress={requestPermission}
+          isBusy={isRunning}
+          onPress={() => runAction(enablePush)}
           style={styles.action}
         />
         <Button

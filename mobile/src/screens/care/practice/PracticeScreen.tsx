@@ -14,9 +14,12 @@ import { useRequiredDossier } from '../shared/useRequiredDossier';
 import { UrgentCard } from './UrgentCard';
 import { formatAddress, useContactActions } from './useContactActions';
 
-/** Accents all but the first word: "Verloskundigen <accent>De Linde</accent>". */
+/**
+ * Accents all but the first word: "Verloskundigen <accent>De Linde</accent>".
+ * A short word such as "De" stays on one line with the next.
+ */
 function addAccent(practiceName: string): string {
-  return practiceName.replace(/ (.+)/, ' <accent>$1</accent>');
+  return practiceName.replace(/ (\S{1,3}) /g, ' $1\u00A0').replace(/ (.+)/, ' <accent>$1</accent>');
 }
 
 export function PracticeScreen({ navigation }: CareScreenProps<'Practice'>) {

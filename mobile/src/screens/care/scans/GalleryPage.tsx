@@ -5,12 +5,10 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import { Button } from '../../../components/controls/Button';
-import { IconSquare } from '../../../components/surfaces/IconSquare';
-import { AppText } from '../../../components/text/AppText';
 import { useMediaFile } from '../../../hooks/care/useMediaFile';
-import { spacing } from '../../../theme/metrics';
 import { useTheme } from '../../../theme/useTheme';
 import { useMediaFailureText } from '../shared/useMediaFailureText';
+import { GalleryMessage } from './GalleryMessage';
 import type { GalleryTransform } from './useGalleryGestures';
 
 interface GalleryPageProps {
@@ -77,21 +75,13 @@ export function GalleryPage({
           />
         </Animated.View>
       )}
-      {(status === 'offline' || status === 'error') && (
-        <View style={styles.failure}>
-          <IconSquare
-            icon={status === 'offline' ? 'cloud-offline-outline' : 'alert-circle-outline'}
-            tone="neutral"
-            size={56}
-          />
-          <AppText variant="heading" align="center">
-            {failure.title}
-          </AppText>
-          <AppText color="textSecondary" align="center">
-            {failure.message}
-          </AppText>
+      {isCurrent && (status === 'offline' || status === 'error') && (
+        <GalleryMessage
+          icon={status === 'offline' ? 'cloud-offline-outline' : 'alert-circle-outline'}
+          {...failure}
+        >
           <Button variant="outlined" label={t('common.retry')} onPress={retry} />
-        </View>
+        </GalleryMessage>
       )}
     </Animated.View>
   );
@@ -100,5 +90,4 @@ export function GalleryPage({
 const styles = StyleSheet.create({
   page: { ...StyleSheet.absoluteFill, justifyContent: 'center', overflow: 'hidden' },
   photo: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
-  failure: { alignItems: 'center', gap: spacing.md, padding: spacing.xxxl },
 });

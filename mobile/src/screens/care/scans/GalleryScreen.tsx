@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '../../../components/controls/IconButton';
 import { useAnnouncement } from '../../../components/feedback/useAnnouncement';
-import { AppText } from '../../../components/text/AppText';
+import { useIsMediaCached } from '../../../hooks/care/useIsMediaCached';
 import { useMediaExport } from '../../../hooks/care/useMediaExport';
 import { useScanStudies } from '../../../hooks/care/useScanStudies';
 import type { RootScreenProps } from '../../../navigation/routes';
@@ -16,6 +16,7 @@ import { ExportSheet } from '../shared/ExportSheet';
 import { useSharedItem } from '../shared/useSharedItem';
 import { ViewerHeader } from '../shared/ViewerHeader';
 import { GalleryFooter } from './GalleryFooter';
+import { GalleryMessage } from './GalleryMessage';
 import { GalleryPager } from './GalleryPager';
 import { translateScanKind } from './translateScanKind';
 
@@ -41,6 +42,7 @@ function Gallery({ study, onClose }: GalleryProps) {
     0,
   );
   const image = images[index];
+  const isImageCached = useIsMediaCached(image?.storageKey ?? '');
   const title = translateScanKind(t, study.kind);
   const counter = image
     ? t('care.scans.counter', { position: index + 1, total: images.length })
@@ -62,6 +64,7 @@ function Gallery({ study, onClose }: GalleryProps) {
                 variant="plain"
                 icon="share-outline"
                 accessibilityLabel={t('care.scans.share')}
+                isDisabled={!isImageCached}
                 onPress={() => setImageIdToShare(image.id)}
               />
             )
@@ -70,11 +73,11 @@ function Gallery({ study, onClose }: GalleryProps) {
         {image ? (
           <GalleryPager images={images} currentImage={image} onIndexChange={showImage} />
         ) : (
-          <View style={styles.empty}>
-            <AppText variant="heading" align="center">
-              {t('care.scans.noPhotos')}
-            </AppText>
-          </View>
+          <GalleryMessage
+            icon="images-outline"
+            title={t('care.scans.noPhotos')}
+            message={t('care.scans.emptyMessage')}
+          />
         )}
         <GalleryFooter study={study} index={index} onIndexChange={showImage} />
       </ThemeVariantContext>
@@ -98,5 +101,4 @@ function Gallery({ study, onClose }: GalleryProps) {
 
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: PALETTES.viewer.dark.background },
-  empty: { flex: 1, justifyContent: 'center' },
 });

@@ -6,6 +6,7 @@ import { SkeletonBlock } from '../../../components/feedback/Skeleton';
 import { Badge } from '../../../components/surfaces/Badge';
 import { Card } from '../../../components/surfaces/Card';
 import { AppText } from '../../../components/text/AppText';
+import { joinLabelParts } from '../../../i18n/textTransforms';
 import { useDateFormatter } from '../../../i18n/useDateFormatter';
 import { spacing } from '../../../theme/metrics';
 import { ItemRow } from '../shared/ItemRow';
@@ -33,7 +34,7 @@ export function StudyCard({ study, isNew, onPress }: StudyCardProps) {
 
   return (
     <Card
-      accessibilityLabel={[title, summary, isNew && t('care.new')].filter(Boolean).join(', ')}
+      accessibilityLabel={joinLabelParts(title, summary, isNew && t('care.new'))}
       onPress={onPress}
       style={styles.card}
     >

@@ -16,12 +16,13 @@ export function ItemTitle({ title, children }: ItemTitleProps) {
       <AppText variant="cardTitle" style={styles.title}>
         {title}
       </AppText>
-      {children}
+      <View style={[styles.row, styles.badges]}>{children}</View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.xs },
+  badges: { flexShrink: 1 },
   title: { flexGrow: 1, flexShrink: 1, maxWidth: '100%' },
 });

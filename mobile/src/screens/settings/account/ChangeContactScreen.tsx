@@ -20,12 +20,13 @@ export function ChangeContactScreen({ navigation, route }: SettingsScreenProps<'
   const { requestContactChange, confirmContactChange } = useAccount();
   const { channel } = route.params;
   const [contact, setContact] = useState<NewContact>({ target: '', password: '' });
-  const [isCodeSent, setIsCodeSent] = useState(false);
+  const [sentCodeCount, setSentCodeCount] = useState(0);
+  const isCodeSent = sentCodeCount > 0;
 
   async function sendCode(newContact: NewContact) {
     await requestContactChange({ ...newContact, channel });
     setContact(newContact);
-    setIsCodeSent(true);
+    setSentCodeCount((count) => count + 1);
   }
 
   async function confirmCode(code: string) {
@@ -45,7 +46,7 @@ export function ChangeContactScreen({ navigation, route }: SettingsScreenProps<'
       {isCodeSent ? (
         <>
           <CodeSentNotice channel={channel} target={contact.target} />
-          <VerificationCodeForm onVerify={confirmCode} />
+          <VerificationCodeForm key={sentCodeCount} onVerify={confirmCode} />
           <View>
             <ResendCodeButton onResend={() => sendCode(contact)} />
             <Button
@@ -53,7 +54,7 @@ export function ChangeContactScreen({ navigation, route }: SettingsScreenProps<'
               label={t(
                 channel === 'sms' ? 'auth.fields.useOtherPhone' : 'auth.fields.useOtherEmail',
               )}
-              onPress={() => setIsCodeSent(false)}
+              onPress={() => setSentCodeCount(0)}
             />
           </View>
         </>

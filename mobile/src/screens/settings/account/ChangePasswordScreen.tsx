@@ -2,7 +2,6 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { EmailField } from '../../../components/fields/EmailField';
-import { PasswordField } from '../../../components/fields/PasswordField';
 import { DiscardGuard } from '../../../components/forms/DiscardGuard';
 import { SubmitButton } from '../../../components/forms/SubmitButton';
 import { useSubmit } from '../../../components/forms/useSubmit';
@@ -12,8 +11,8 @@ import { useAccount } from '../../../hooks/account/useAccount';
 import { useSession } from '../../../hooks/account/useSession';
 import type { SettingsScreenProps } from '../../../navigation/settingsRoutes';
 import { spacing } from '../../../theme/metrics';
+import { CurrentPasswordField } from '../../auth/fields/CurrentPasswordField';
 import { NewPasswordField } from '../../auth/fields/NewPasswordField';
-import { createCurrentPasswordRules } from '../../auth/fields/rules';
 
 export function ChangePasswordScreen({ navigation }: SettingsScreenProps<'ChangePassword'>) {
   const { t } = useTranslation();
@@ -49,12 +48,10 @@ export function ChangePasswordScreen({ navigation }: SettingsScreenProps<'Change
         autoComplete="username"
         readOnly
       />
-      <PasswordField
+      <CurrentPasswordField
         control={form.control}
         name="currentPassword"
         label={t('settings.password.current')}
-        rules={createCurrentPasswordRules(t)}
-        autoComplete="current-password"
         returnKeyType="next"
         submitBehavior="submit"
         onSubmitEditing={() => form.setFocus('newPassword')}

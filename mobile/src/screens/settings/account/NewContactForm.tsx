@@ -3,13 +3,13 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { EmailField } from '../../../components/fields/EmailField';
-import { PasswordField } from '../../../components/fields/PasswordField';
 import { TextField, type TextFieldProps } from '../../../components/fields/TextField';
 import { DiscardGuard } from '../../../components/forms/DiscardGuard';
 import { SubmitButton } from '../../../components/forms/SubmitButton';
 import { useSubmit } from '../../../components/forms/useSubmit';
+import { CurrentPasswordField } from '../../auth/fields/CurrentPasswordField';
 import { normalizeDigits } from '../../auth/fields/digits';
-import { createCurrentPasswordRules, createEmailRules } from '../../auth/fields/rules';
+import { createEmailRules } from '../../auth/fields/rules';
 
 export interface NewContact {
   target: string;
@@ -53,13 +53,11 @@ export function NewContactForm({ channel, defaultValues, onSendCode }: NewContac
           isLeftToRight
         />
       )}
-      <PasswordField
+      <CurrentPasswordField
         control={form.control}
         name="password"
         label={t('auth.fields.password')}
         hint={t('settings.contact.passwordHint')}
-        rules={createCurrentPasswordRules(t)}
-        autoComplete="current-password"
         returnKeyType="send"
         onSubmitEditing={submission.submit}
       />

@@ -1,0 +1,35 @@
+import type { Language } from '@kiem/common/languages';
+
+interface Hyphenator {
+  hyphenateSync: (text: string) => string;
+}
+
+// A language's patterns are evaluated only once one of its words is too long.
+const HYPHENATOR_LOADERS: Partial<Record<Language, () => Hyphenator>> = {
+  nl: () => require<Hyphenator>('hyphen/nl'),
+  en: () => require<Hyphenator>('hyphen/en-us'),
+  tr: () => require<Hyphenator>('hyphen/tr'),
+  pl: () => require<Hyphenator>('hyphen/pl'),
+  de: () => require<Hyphenator>('hyphen/de-1996'),
+  fr: () => require<Hyphenator>('hyphen/fr'),
+  es: () => require<Hyphenator>('hyphen/es'),
+  uk: () => require<Hyphenator>('hyphen/uk'),
+};
+
+/** In an e-mail address, a host name or a code, a hyphen would read as part of the value. */
+const LITERAL_VALUE = /[@\d]|\.\w/;
+
+/** Adds soft hyphens to words longer than `maxWordLength`, which iOS would break at any letter. */
+export function hyphenateLongWords(
+  text: string,
+  language: Language,
+  maxWordLength: number,
+): string {
+  const loadHyphenator = HYPHENATOR_LOADERS[language];
+  if (!loadHyphenator) return text;
+  return text.replace(/\S+/g, (word) =>
+    word.length <= maxWordLength || LITERAL_VALUE.test(word)
+      ? word
+      : loadHyphenator().hyphenateSync(word),
+  );
+}
