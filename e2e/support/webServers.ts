@@ -14,7 +14,7 @@ export function createWebServer(url: string, command: string) {
     command,
     url,
     cwd: path.join(import.meta.dirname, '../..'),
-    timeout: 300_000,
+    timeout: 600_000,
     // SIGTERM lets a test server drop its temporary database.
     gracefulShutdown: { signal: 'SIGTERM', timeout: 10_000 },
   } as const;
