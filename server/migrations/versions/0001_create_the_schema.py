@@ -408,6 +408,13 @@ def upgrade() -> None:
         op.f("ix_appointments_dossier_id"), "appointments", ["dossier_id"], unique=False
     )
     op.create_index(
+        op.f("ix_appointments_dossier_id_starts_at"),
+        "appointments",
+        ["dossier_id", "starts_at"],
+        unique=False,
+        postgresql_where=sa.text("status = 'planned' AND deleted_at IS NULL"),
+    )
+    op.create_index(
         "ix_appointments_planned",
         "appointments",
         ["practice_id", "starts_at"],
