@@ -5,13 +5,13 @@ import type { Schema } from '@kiem/common/api';
 import type { NetworkGateway } from '../gateways/network';
 import { ApiError } from './ApiError';
 
-export const REQUEST_TIMEOUT_MS = 15_000;
+const REQUEST_TIMEOUT_MS = 15_000;
 
 function isErrorResponse(body: unknown): body is Schema<'ErrorResponse'> {
   return typeof body === 'object' && body !== null && 'code' in body && 'fields' in body;
 }
 
-function toApiError({ code, response }: AxiosError): ApiError {
+export function toApiError({ code, response }: AxiosError): ApiError {
   if (!response) {
     return new ApiError(code === AxiosError.ETIMEDOUT ? 'timeout' : 'offline');
   }
@@ -24,15 +24,20 @@ function toApiError({ code, response }: AxiosError): ApiError {
   return new ApiError(data.code, { status, fields: data.fields, retryAfterSeconds });
 }
 
-/** Returns a client without credentials, whose requests reject with ApiError. */
-export function createHttpClient(network: NetworkGateway, signal?: AbortSignal): AxiosInstance {
-  const client = axios.create({
+/** Returns an instance without interceptors, whose requests reject with AxiosError. */
+export function createAxiosInstance(network: NetworkGateway, signal?: AbortSignal): AxiosInstance {
+  return axios.create({
     baseURL: network.apiUrl,
     adapter: network.httpAdapter,
     timeout: REQUEST_TIMEOUT_MS,
     transitional: { clarifyTimeoutError: true },
     signal,
   });
+}
+
+/** Returns a client without credentials, whose requests reject with ApiError. */
+export function createHttpClient(network: NetworkGateway, signal?: AbortSignal): AxiosInstance {
+  const client = createAxiosInstance(network, signal);
   client.interceptors.response.use(null, (error: unknown) => {
     throw axios.isAxiosError(error) ? toApiError(error) : error;
   });

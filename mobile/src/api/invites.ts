@@ -13,12 +13,7 @@ export async function verifyInviteEmail(
   await client.post('/invites/verify-email', body);
 }
 
-/** With authorization `headers` it links the signed-in account; without, it creates one. */
-export async function acceptInvite(
-  client: AxiosInstance,
-  body: Schema<'AcceptInviteRequest'>,
-  headers: Record<string, string> = {},
-) {
-  const path = '/invites/accept';
-  return (await client.post<Schema<'AcceptInviteResponse'>>(path, body, { headers })).data;
+/** A session's `client` links the signed-in account; one without credentials creates an account. */
+export async function acceptInvite(client: AxiosInstance, body: Schema<'AcceptInviteRequest'>) {
+  return (await client.post<Schema<'AcceptInviteResponse'>>('/invites/accept', body)).data;
 }

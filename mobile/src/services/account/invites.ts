@@ -33,10 +33,8 @@ export function createInviteActions(dependencies: Dependencies) {
   }
 
   async function acceptInvite(answers: Omit<Schema<'AcceptInviteRequest'>, 'language'>) {
-    const { client } = sessionStore.getState();
-    const sendRequest = (headers?: Record<string, string>) =>
-      invitesApi.acceptInvite(httpClient, { ...answers, language: getLanguage() }, headers);
-    const response = await (client ? client.runAuthorized(sendRequest) : sendRequest());
+    const client = sessionStore.getState().client?.httpClient ?? httpClient;
+    const response = await invitesApi.acceptInvite(client, { ...answers, language: getLanguage() });
     setPendingInviteCode(null);
     const tokens = extractTokens(response);
     if (tokens) await session.startSession(tokens);

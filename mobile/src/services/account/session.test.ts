@@ -19,6 +19,26 @@ describe('token refresh', () => {
     expect(listRequests('POST /auth/refresh')).toHaveLength(1);
   });
 
+  test('a repeated request keeps its body', async () => {
+    const { api, services, listRequests } = await launchSignedIn();
+    api.expireAccessTokens();
+
+    await services.account.actions.sendFeedback('support', 'Hi');
+
+    const body = { kind: 'support', body: 'Hi' };
+    expect(listRequests('POST /feedback').map(({ input }) => input)).toEqual([body, body]);
+  });
+
+  test('a second 401 ends the session without a second refresh', async () => {
+    const { api, services, listRequests, sync } = await launchSignedIn();
+    api.failRequests('GET /dossiers', 401, 'unauthenticated');
+
+    await sync();
+
+    expect(listRequests('POST /auth/refresh')).toHaveLength(1);
+    expect(services.sessionStore.getState().endReason).toBe('expired');
+  });
+
   test('the rotated tokens serve the next launch', async () => {
     const { api, phone, sync } = await launchSignedIn();
     api.expireAccessTokens();
