@@ -64,7 +64,9 @@ export function startServices(services: Services): Unsubscribe {
     gateways.push.onReceive(requestSync),
     gateways.linking.onUrl((url) => openInviteUrl(services, url)),
     careStore.subscribe(saveChanges),
-    sessionStore.subscribe(({ client, user }, previous) => {
+    sessionStore.subscribe(({ client, user, isLocked }, previous) => {
+      // The lock cannot cover a share sheet that is still open, so that sheet loses its file.
+      if (isLocked && !previous.isLocked) gateways.files.exports.erase();
       if (user !== previous.user) saveChanges();
       if (client === previous.client) return;
       if (client) handleSessionStart();

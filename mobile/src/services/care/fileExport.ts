@@ -26,8 +26,15 @@ export function createFileExportService(
     // The previous file was kept until now: Android's share targets read it after the sheet closes.
     files.exports.erase();
     const fileName = createReadableFileName(name, kind);
+    const uri = await writeFile(fileName);
+    const { client, isLocked } = sessionStore.getState();
+    // The OS would draw its share sheet above the lock screen.
+    if (!client || isLocked) {
+      files.exports.erase();
+      throw new Error('The app was locked or signed out during the export');
+    }
     const { mimeType, typeIdentifier } = FILE_TYPES[kind];
-    return { uri: await writeFile(fileName), fileName, mimeType, typeIdentifier };
+    return { uri, fileName, mimeType, typeIdentifier };
   }
 
   async function copyMedia({ key, kind, name }: MediaExport): Promise<OutgoingFile> {
@@ -39,10 +46,14 @@ export function createFileExportService(
 
   function downloadArchive(dossierId: string, fileName: string): Promise<string> {
     const client = getSessionClient(sessionStore);
-    const request = { url: getExportUrl(network.apiUrl, dossierId), fileName };
-    return client.runAuthorized((headers) =>
+    const request = {
+      url: getExportUrl(network.apiUrl, dossierId),
+      fileName,
+      signal: client.signal,
+    };
+    return client.runAuthorized((authorization) =>
       files.exports
-        .downloadFile({ ...request, headers, signal: client.signal })
+        .downloadFile({ ...request, headers: { Authorization: authorization } })
         .catch(rethrowAsApiError),
     );
   }

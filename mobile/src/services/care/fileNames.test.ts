@@ -3,6 +3,7 @@ import { createReadableFileName } from './fileNames';
 test.each([
   ['Zwangerschapskaart', 'Zwangerschapskaart.pdf'],
   ['Uitslag "NIPT" 1/2', 'Uitslag NIPT 1 2.pdf'],
+  ['Uitslag [kopie] 10^9', 'Uitslag kopie 10 9.pdf'],
   ['بطاقة الحمل', 'بطاقة الحمل.pdf'],
   ['../../tokens', 'tokens.pdf'],
   ['Report.PDF', 'Report.pdf'],

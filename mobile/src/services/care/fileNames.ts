@@ -9,7 +9,8 @@ export type MediaKind = Exclude<FileKind, 'zip'>;
 
 // File systems allow 255 bytes, and a character takes up to four.
 const NAME_MAX_CHARACTERS = 60;
-const RESERVED_CHARACTERS = /[\p{Cc}\u202a-\u202e\u2066-\u2069/\\:*?"<>|#%]/gu;
+// expo-file-system leaves [, ] and ^ unescaped, and Android's URI parser then throws.
+const RESERVED_CHARACTERS = /[\p{Cc}\u202a-\u202e\u2066-\u2069/\\:*?"<>|#%[\]^]/gu;
 const FALLBACK_NAME = 'Kiem';
 
 /** Returns `name`, in any script, as a file name that iOS, Android and Windows accept. */

@@ -30,29 +30,39 @@ function listSharedKeys({ contents }: CareState): string[] {
   ]);
 }
 
+/** Returns an id for each thing that an export can contain. */
+function listSharedIds(state: CareState): string[] {
+  const itemIds = Object.values(state.contents).flatMap(({ appointments, scans }) =>
+    [...appointments.items, ...scans.items].map(({ id }) => id),
+  );
+  return [...state.dossiers.map(({ id }) => id), ...itemIds, ...listSharedKeys(state)];
+}
+
 export function createMediaService(
   files: FilesGateway,
   sessionStore: SessionStore,
   store: CareStore,
 ) {
   const pendingDownloads = new Map<string, Promise<string>>();
+  let previousSharedIds: string[] = [];
+
+  /** A copy for the share sheet, or a dossier's ZIP, may contain whatever has been unshared. */
+  function evictOutdatedExports(): void {
+    const sharedIds = new Set(listSharedIds(store.getState()));
+    if (previousSharedIds.some((id) => !sharedIds.has(id))) files.exports.erase();
+    previousSharedIds = [...sharedIds];
+  }
 
   /** Deletes the files that are no longer shared, and records the ones that remain. */
   function evictUnsharedFiles(): void {
     const sharedKeys = new Set(listSharedKeys(store.getState()));
     const mediaUris: Record<string, string> = {};
-    let hasEvicted = false;
     for (const { fileName, uri } of files.media.listFiles()) {
       const key = getMediaKey(fileName);
-      if (sharedKeys.has(key)) {
-        mediaUris[key] = uri;
-      } else {
-        files.media.deleteFile(fileName);
-        hasEvicted = true;
-      }
+      if (sharedKeys.has(key)) mediaUris[key] = uri;
+      else files.media.deleteFile(fileName);
     }
-    // A copy made for the share sheet may be of an evicted file.
-    if (hasEvicted) files.exports.erase();
+    evictOutdatedExports();
     store.setState({ mediaUris });
   }
 
