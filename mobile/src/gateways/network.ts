@@ -18,7 +18,7 @@ export interface NetworkGateway {
   apiUrl: string;
   httpAdapter: AxiosAdapter;
   openSocket(url: string, handlers: SocketHandlers): Socket;
-  /** Calls `handler` when the device gains or loses its network connection. */
+  /** Calls `handler` when the device gains, loses or switches its network connection. */
   onConnectionChange(handler: () => void): Unsubscribe;
 }
 

@@ -75,7 +75,8 @@ export function createCacheGateway(secureStore: SecureStoreGateway): CacheGatewa
   async function loadRecords(): Promise<Record<string, string>> {
     const key = await secureStore.getItem('cacheKey');
     try {
-      if (key) return await readRecords(await openDatabase(key));
+      // The connection is still open when Android has recreated the activity in the same process.
+      if (key) return await readRecords(database ?? (await openDatabase(key)));
     } catch (error) {
       // A wrong key, a damaged file or another schema version: the next sync refills the cache.
       console.warn('Discarding the unreadable cache', error);

@@ -1,4 +1,5 @@
 import { reloadAppAsync } from 'expo';
+import { randomUUID } from 'expo-crypto';
 import * as Haptics from 'expo-haptics';
 import * as LocalAuthentication from 'expo-local-authentication';
 import { getLocales } from 'expo-localization';
@@ -52,11 +53,12 @@ export const displayGateway: DisplayGateway = {
     return () => subscription.remove();
   },
   hideSplashScreen: () => SplashScreen.hide(),
-  // Android has one flag for the app switcher and screenshots, so it blocks both.
+  // Android has one flag for the app switcher and screenshots, so it blocks both. A recreated
+  // activity has lost the flag, and the library sets it only for a key that it has not seen.
   protectAppSwitcher: () =>
     Platform.OS === 'ios'
       ? ScreenCapture.enableAppSwitcherProtectionAsync(MAX_BLUR_INTENSITY)
-      : ScreenCapture.preventScreenCaptureAsync(),
+      : ScreenCapture.preventScreenCaptureAsync(randomUUID()),
 };
 
 export const biometricsGateway: BiometricsGateway = {

@@ -1,5 +1,5 @@
 import axios from 'axios';
-import { addNetworkStateListener } from 'expo-network';
+import { addNetworkStateListener, type NetworkState } from 'expo-network';
 
 import type { NetworkGateway } from '../network';
 import { openWebSocket } from './webSocket';
@@ -11,10 +11,11 @@ export function createNetworkGateway(apiUrl: string): NetworkGateway {
     openSocket: openWebSocket,
     onConnectionChange(handler) {
       // Android repeats the event whenever a capability of the same network changes.
-      let wasConnected: boolean | undefined;
-      const subscription = addNetworkStateListener(({ isConnected }) => {
-        if (isConnected !== wasConnected) handler();
-        wasConnected = isConnected;
+      let previous: NetworkState = {};
+      const subscription = addNetworkStateListener((state) => {
+        // A socket that was opened on Wi-Fi can stay silent, without closing, after a handover.
+        if (state.isConnected !== previous.isConnected || state.type !== previous.type) handler();
+        previous = state;
       });
       return () => subscription.remove();
     },

@@ -34,6 +34,14 @@ test('records that were added, replaced and deleted are read after a restart', a
   expect(await loadAfterRestart()).toEqual({ second: "'); 孕 --", third: '3' });
 });
 
+test('a second load in one process reuses the connection', async () => {
+  const { cache } = await createFilledCache();
+
+  await cache.loadRecords();
+
+  expect(executedSql.filter((sql) => sql.startsWith('PRAGMA key'))).toHaveLength(1);
+});
+
 test('the first statement sets the 256-bit key from the secure store', async () => {
   const { secureStore } = await createFilledCache();
 

@@ -1,14 +1,18 @@
 import { reloadAppAsync } from 'expo';
 import * as Haptics from 'expo-haptics';
 import * as LocalAuthentication from 'expo-local-authentication';
-import * as ScreenCapture from 'expo-screen-capture';
+import nativeScreenCapture from 'expo-screen-capture/build/ExpoScreenCapture';
 import { AppState, I18nManager, Platform } from 'react-native';
 
 import { biometricsGateway, displayGateway, hapticsGateway, lifecycleGateway } from '../device';
 
 jest.mock('expo', () => ({ ...jest.requireActual('expo'), reloadAppAsync: jest.fn() }));
 jest.mock('expo-haptics');
-jest.mock('expo-screen-capture');
+jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
+jest.mock('expo-screen-capture/build/ExpoScreenCapture', () => ({
+  enableAppSwitcherProtection: jest.fn(),
+  preventScreenCapture: jest.fn(),
+}));
 jest.mock('expo-local-authentication', () => ({
   ...jest.requireActual('expo-local-authentication'),
   getEnrolledLevelAsync: jest.fn(),
@@ -53,15 +57,16 @@ test.each([true, false])('right-to-left %s is forced before the reload', async (
   expect(reloadOrder).toBeGreaterThan(forceRTL.mock.invocationCallOrder[0]);
 });
 
-test("the app switcher is protected with the platform's mechanism", async () => {
+test('the app switcher is protected again when Android recreates the activity', async () => {
+  await displayGateway.protectAppSwitcher();
   await displayGateway.protectAppSwitcher();
 
   expect(
     Platform.select({
-      ios: ScreenCapture.enableAppSwitcherProtectionAsync,
-      android: ScreenCapture.preventScreenCaptureAsync,
+      ios: nativeScreenCapture.enableAppSwitcherProtection,
+      android: nativeScreenCapture.preventScreenCapture,
     }),
-  ).toHaveBeenCalled();
+  ).toHaveBeenCalledTimes(2);
 });
 
 test.each([

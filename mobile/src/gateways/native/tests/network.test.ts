@@ -16,6 +16,16 @@ test('onConnectionChange reports each gain and loss once', () => {
   expect(handler).toHaveBeenCalledTimes(3);
 });
 
+test('onConnectionChange reports a handover from Wi-Fi to cellular', () => {
+  const handler = jest.fn();
+  createNetworkGateway('https://api.kiem.example').onConnectionChange(handler);
+  const [listener] = jest.mocked(addNetworkStateListener).mock.lastCall;
+
+  ['WIFI', 'CELLULAR'].forEach((type) => listener({ isConnected: true, type }));
+
+  expect(handler).toHaveBeenCalledTimes(2);
+});
+
 test('the API address loses its trailing slash', () => {
   expect(parseApiUrl('https://api.kiem.example/', true)).toBe('https://api.kiem.example');
 });
