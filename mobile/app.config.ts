@@ -2,14 +2,18 @@ import type { ExpoConfig } from 'expo/config';
 
 import packageJson from './package.json';
 import permissionTexts from './permission-texts.json';
+import { parseApiUrl } from './src/gateways/native/apiUrl.ts';
 
 const APP_ID = 'nl.kiem.app';
 const LIGHT_BACKGROUND = '#FAF7F3';
 const DARK_BACKGROUND = '#1B1621';
 const PRIMARY_COLOR = '#5F5C92';
 
+// Expo CLI sets NODE_ENV to production when it bundles a release, which then fails without HTTPS.
+const apiUrlSetting = process.env.EXPO_PUBLIC_API_URL;
+const apiUrl =
+  process.env.NODE_ENV === 'production' ? parseApiUrl(apiUrlSetting, true) : apiUrlSetting;
 // Invite links point at the API's host, which serves the files that verify this app.
-const apiUrl = process.env.EXPO_PUBLIC_API_URL;
 const linkHosts = apiUrl?.startsWith('https://') ? [new URL(apiUrl).hostname] : [];
 
 const locales = Object.fromEntries(
@@ -34,6 +38,7 @@ const config: ExpoConfig = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/app/icon.png',
+  primaryColor: PRIMARY_COLOR,
   locales,
   ios: {
     bundleIdentifier: APP_ID,
