@@ -54,7 +54,6 @@ export function useAccessLog() {
     entries,
     error,
     isLoading: request?.cursor === null,
-    isLoadingMore: Boolean(request?.cursor),
     hasMore: nextCursor !== null,
     loadMore,
     reload: () => setState(createInitialState),

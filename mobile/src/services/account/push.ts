@@ -44,5 +44,3 @@ export function createPushService(
 
   return { actions, syncRegistration };
 }
-
-export type PushActions = ReturnType<typeof createPushService>['actions'];
