@@ -8,6 +8,10 @@ const TEST_FILES = ['**/*.test.{ts,tsx}', 'mobile/dev/testing/**', 'mobile/accep
 
 const DEV_IMPORTS = { regex: '/dev/', message: 'The release must work without dev/.' };
 const NATIVE_IMPORTS = { regex: '/gateways/native/', message: 'Only index.tsx chooses gateways.' };
+const NON_HERMES_IMPORTS = {
+  regex: '^(@kiem/common/instants|@date-fns/tz)',
+  message: 'This module needs Intl options that Hermes may lack; use @kiem/common/dates.',
+};
 const VIEW_IMPORTS = {
   regex: '/(screens|components|navigation|hooks)/',
   message: 'Services, stores, gateways and the API client do not depend on the interface.',
@@ -33,6 +37,10 @@ function restrictImports(files, ...patterns) {
       ],
     },
   };
+}
+
+function restrictMobileImports(files, ...patterns) {
+  return restrictImports(files, NON_HERMES_IMPORTS, ...patterns);
 }
 
 export default defineConfig(
@@ -72,8 +80,13 @@ export default defineConfig(
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },
   { files: ['mobile/**/*.js'], languageOptions: { globals: globals.jest } },
-  restrictImports(['{console,mobile}/src/**']),
-  restrictImports(['mobile/src/{api,gateways,services,store}/**'], VIEW_IMPORTS),
-  restrictImports(['mobile/src/{components,screens}/**'], SERVICE_IMPORTS),
-  restrictImports(['mobile/src/{content,screens/extras}/**'], SERVICE_IMPORTS, DOSSIER_IMPORTS),
+  restrictImports(['console/src/**']),
+  restrictMobileImports(['mobile/src/**']),
+  restrictMobileImports(['mobile/src/{api,gateways,services,store}/**'], VIEW_IMPORTS),
+  restrictMobileImports(['mobile/src/{components,screens}/**'], SERVICE_IMPORTS),
+  restrictMobileImports(
+    ['mobile/src/{content,screens/extras}/**'],
+    SERVICE_IMPORTS,
+    DOSSIER_IMPORTS,
+  ),
 );

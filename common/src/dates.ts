@@ -1,4 +1,3 @@
-import { TZDate } from '@date-fns/tz';
 import { addDays } from 'date-fns/addDays';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { formatISO } from 'date-fns/formatISO';
@@ -9,7 +8,7 @@ export const PRACTICE_TIME_ZONE = 'Europe/Amsterdam';
 /** A day without a time or a zone, as `yyyy-MM-dd`. */
 export type CalendarDate = string;
 
-// TZDate needs `timeZoneName: 'longOffset'`, which Hermes lacks; these options work there too.
+// The phone app imports this module, so these formats use only options that Hermes supports.
 const practiceDateFormat = new Intl.DateTimeFormat('en-US', {
   timeZone: PRACTICE_TIME_ZONE,
   year: 'numeric',
@@ -23,11 +22,6 @@ const practiceClockFormat = new Intl.DateTimeFormat('en-GB', {
   hour12: false,
 });
 
-/** Returns a date whose getters read the practice's wall clock. Does not work on Hermes. */
-export function toPracticeTime(instant: string | number | Date): TZDate {
-  return new TZDate(new Date(instant), PRACTICE_TIME_ZONE);
-}
-
 /** Returns the calendar date of `instant` in the practice's time zone. */
 export function getPracticeDate(instant: string | number | Date): CalendarDate {
   return practiceDateFormat.format(new Date(instant)).replace(/(\d+)\/(\d+)\/(\d+)/, '$3-$1-$2');
@@ -36,21 +30,6 @@ export function getPracticeDate(instant: string | number | Date): CalendarDate {
 /** Returns the practice's wall clock at `instant`, as `HH:mm`. */
 export function getPracticeClockTime(instant: string | number | Date): string {
   return practiceClockFormat.format(new Date(instant));
-}
-
-/** Returns the ISO instant at which the practice's wall clock shows `date` and `time` (HH:mm). */
-export function toInstant(date: CalendarDate, time: string): string {
-  const day = parseISO(date);
-  const [hours = 0, minutes = 0] = time.split(':').map(Number);
-  const practiceTime = new TZDate(
-    day.getFullYear(),
-    day.getMonth(),
-    day.getDate(),
-    hours,
-    minutes,
-    PRACTICE_TIME_ZONE,
-  );
-  return new Date(practiceTime.getTime()).toISOString();
 }
 
 export function addCalendarDays(date: CalendarDate, dayCount: number): CalendarDate {
