@@ -4,7 +4,7 @@ from dataclasses import dataclass
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Insert, exists, func, insert, select
+from sqlalchemy import ColumnElement, bindparam, exists, func, insert, select
 
 from kiem.context import Context
 from kiem.models.audit import ActorRole, AuditAction, AuditEvent, AuditObjectType, AuditOutcome
@@ -12,6 +12,16 @@ from kiem.models.dossier import Dossier
 from kiem.models.practice import Staff
 
 CLIENT_READ_AUDIT_INTERVAL = timedelta(hours=1)
+
+# An event about a dossier goes to the log of the dossier's practice, whoever the actor is.
+INSERT_EVENT = insert(AuditEvent.metadata.tables[AuditEvent.__tablename__]).values(
+    practice_id=func.coalesce(
+        select(Dossier.practice_id)
+        .where(Dossier.id == bindparam("logged_dossier_id"))
+        .scalar_subquery(),
+        bindparam("actor_practice_id", type_=Dossier.practice_id.type),
+    )
+)
 
 
 @dataclass(frozen=True)
@@ -48,13 +58,15 @@ class Activity:
 
 async def record_activity(context: Context, actor: Actor | Staff, activity: Activity) -> None:
     """Log `activity` in the request's transaction, so that both commit or neither does."""
-    await context.db.execute(_build_insert(context, actor, activity, AuditOutcome.SUCCESS))
+    parameters = _build_parameters(context, actor, activity, AuditOutcome.SUCCESS)
+    await context.db.execute(INSERT_EVENT, parameters)
 
 
 async def record_denial(context: Context, actor: Actor | Staff, activity: Activity) -> None:
     """Log a refused `activity` at once, because the request's transaction will roll back."""
+    parameters = _build_parameters(context, actor, activity, AuditOutcome.DENIED)
     async with context.database.autocommit_engine.connect() as connection:
-        await connection.execute(_build_insert(context, actor, activity, AuditOutcome.DENIED))
+        await connection.execute(INSERT_EVENT, parameters)
 
 
 def is_client_read_logged(object_type: AuditObjectType) -> ColumnElement[bool]:
@@ -71,25 +83,18 @@ def is_client_read_logged(object_type: AuditObjectType) -> ColumnElement[bool]:
     )
 
 
-def _build_insert(
+def _build_parameters(
     context: Context, actor: Actor | Staff, activity: Activity, outcome: AuditOutcome
-) -> Insert:
+) -> dict[str, object]:
     if isinstance(actor, Staff):
         actor = Actor.from_staff(actor)
-    # An event about a dossier goes to the log of the dossier's practice, whoever the actor is.
-    dossier_practice_id = select(Dossier.practice_id).where(Dossier.id == activity.dossier_id)
-    return insert(AuditEvent).values(
-        action=activity.action,
-        outcome=outcome,
-        actor_id=actor.id,
-        actor_name=actor.name,
-        actor_role=actor.role,
-        practice_id=(
-            dossier_practice_id.scalar_subquery() if activity.dossier_id else actor.practice_id
-        ),
-        dossier_id=activity.dossier_id,
-        object_type=activity.object_type,
-        object_id=activity.object_id,
-        detail=activity.detail,
-        network_address=context.network_address,
-    )
+    return {
+        **vars(activity),
+        "outcome": outcome,
+        "actor_id": actor.id,
+        "actor_name": actor.name,
+        "actor_role": actor.role,
+        "network_address": context.network_address,
+        "logged_dossier_id": activity.dossier_id,
+        "actor_practice_id": None if activity.dossier_id else actor.practice_id,
+    }

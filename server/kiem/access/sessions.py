@@ -36,6 +36,9 @@ SELECT_ACTIVE_SESSION = (
     .join(User)
     .where(UserSession.id == bindparam("session_id"), IS_SESSION_ACTIVE)
 )
+SELECT_MEMBERSHIP = select(Staff).where(
+    Staff.practice_id == bindparam("practice_id"), Staff.user_id == bindparam("user_id")
+)
 
 
 @dataclass(frozen=True)
@@ -88,9 +91,8 @@ async def authenticate_caller(context: Context, claims: AccessClaims) -> Caller:
 
 async def authorize_staff(context: Context, caller: Caller, practice_id: UUID) -> Staff:
     """Return the caller's membership of the practice. Any other practice is "not found"."""
-    staff = await context.db.scalar(
-        select(Staff).where(Staff.practice_id == practice_id, Staff.user_id == caller.user_id)
-    )
+    parameters = {"practice_id": practice_id, "user_id": caller.user_id}
+    staff = await context.db.scalar(SELECT_MEMBERSHIP, parameters)
     if staff is None or not caller.may_act_as_staff:
         activity = Activity(AuditAction.READ, AuditObjectType.PRACTICE, object_id=practice_id)
         await record_denial(context, replace(caller.actor, practice_id=practice_id), activity)

@@ -7,6 +7,7 @@ from sqlalchemy.orm import Mapped, mapped_column
 
 from kiem.models.dossier import DossierItem
 
+# SQL text, because PostgreSQL cannot match a partial index to a bound parameter in a cached plan.
 IS_PLANNED = text("status = 'planned' AND deleted_at IS NULL")
 
 
@@ -29,6 +30,7 @@ class Appointment(DossierItem):
         CheckConstraint("duration_min > 0", name="positive_duration"),
         Index(None, "practice_id", "starts_at"),
         Index("ix_appointments_planned", "practice_id", "starts_at", postgresql_where=IS_PLANNED),
+        Index(None, "dossier_id", "starts_at", postgresql_where=IS_PLANNED),
         Index(None, "starts_at", postgresql_where=IS_PLANNED),
     )
 

@@ -8,7 +8,7 @@ from sqlalchemy import ColumnElement, false, func, or_, select, true
 from kiem.access.audit import Activity, record_activity
 from kiem.access.staff import select_staff_dossiers
 from kiem.context import Context
-from kiem.models.appointment import Appointment, AppointmentStatus
+from kiem.models.appointment import IS_PLANNED, Appointment
 from kiem.models.audit import AuditAction, AuditObjectType
 from kiem.models.dossier import Dossier
 from kiem.models.practice import Staff
@@ -37,8 +37,7 @@ NEXT_APPOINTMENT = (
     select(build_json_object(NextAppointment, Appointment))
     .where(
         Appointment.dossier_id == Dossier.id,
-        Appointment.deleted_at.is_(None),
-        Appointment.status == AppointmentStatus.PLANNED,
+        IS_PLANNED,
         Appointment.starts_at >= func.now(),
     )
     .order_by(Appointment.starts_at)
