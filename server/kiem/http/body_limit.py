@@ -40,15 +40,21 @@ class BodyLimitMiddleware:
         headers = Headers(scope=scope)
         _check_body_size(scope, int(headers.get("content-length", 0)))
         # FastAPI reads a body before it runs the route's dependencies, authentication included.
-        if scope["path"].endswith(UPLOAD_PATH_SUFFIXES):
+        if _is_upload(scope):
             _, access_token = get_authorization_scheme_param(headers.get("authorization"))
             decode_access_token(self.settings, access_token)
+
+
+def _is_upload(scope: Scope) -> bool:
+    # A GET of the console's documents tab has the same suffix, and no access token.
+    path: str = scope["path"]
+    return scope["method"] == "POST" and path.endswith(UPLOAD_PATH_SUFFIXES)
 
 
 def _check_body_size(scope: Scope, byte_count: int) -> None:
     if byte_count <= JSON_MAX_BYTES:
         return
-    if not scope["path"].endswith(UPLOAD_PATH_SUFFIXES):
+    if not _is_upload(scope):
         raise ApiError(ErrorCode.REQUEST_TOO_LARGE, f"body exceeds {JSON_MAX_BYTES} bytes")
     if byte_count > UPLOAD_MAX_BYTES + JSON_MAX_BYTES:
         raise ApiError(ErrorCode.FILE_TOO_LARGE, f"file exceeds {UPLOAD_MAX_BYTES} bytes")
