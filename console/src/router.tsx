@@ -1,50 +1,54 @@
 import { createBrowserRouter, Navigate, type RouteObject } from 'react-router';
 import { NotFoundPage, RouteErrorPage } from './components/layout/ErrorPages';
+import { lazyComponent } from './lazyComponent';
 import { RequireSession } from './session/RequireSession';
 import { restoreSession } from './session/sessionLifecycle';
 import { RequireAdmin, StartRedirect } from './session/routeGuards';
 
+// A route's `lazy` loads as soon as the URL matches, which would add the page to the download of
+// the sign-in form that is shown in its place. Routes that need a session use `lazyComponent`.
+
 const dossierTabRoutes: RouteObject[] = [
   {
     index: true,
-    lazy: {
-      Component: async () => (await import('./pages/appointments/AppointmentsTab')).AppointmentsTab,
-    },
+    Component: lazyComponent(
+      async () => (await import('./pages/appointments/AppointmentsTab')).AppointmentsTab,
+    ),
   },
   {
     path: 'scans',
-    lazy: { Component: async () => (await import('./pages/scans/ScansTab')).ScansTab },
+    Component: lazyComponent(async () => (await import('./pages/scans/ScansTab')).ScansTab),
   },
   {
     path: 'documents',
-    lazy: { Component: async () => (await import('./pages/documents/DocumentsTab')).DocumentsTab },
+    Component: lazyComponent(
+      async () => (await import('./pages/documents/DocumentsTab')).DocumentsTab,
+    ),
   },
   {
     path: 'access-log',
-    lazy: {
-      Component: async () =>
-        (await import('./pages/accessLog/DossierAccessLogTab')).DossierAccessLogTab,
-    },
+    Component: lazyComponent(
+      async () => (await import('./pages/accessLog/DossierAccessLogTab')).DossierAccessLogTab,
+    ),
   },
 ];
 
 const adminRoutes: RouteObject[] = [
   {
     path: 'profile',
-    lazy: {
-      Component: async () =>
-        (await import('./pages/practice/PracticeProfilePage')).PracticeProfilePage,
-    },
+    Component: lazyComponent(
+      async () => (await import('./pages/practice/PracticeProfilePage')).PracticeProfilePage,
+    ),
   },
   {
     path: 'staff',
-    lazy: { Component: async () => (await import('./pages/practice/StaffPage')).StaffPage },
+    Component: lazyComponent(async () => (await import('./pages/practice/StaffPage')).StaffPage),
   },
   {
     path: 'access-log',
-    lazy: {
-      Component: async () => (await import('./pages/accessLog/AccessLogPage')).AccessLogPage,
-    },
+    Component: lazyComponent(
+      async () => (await import('./pages/accessLog/AccessLogPage')).AccessLogPage,
+    ),
   },
 ];
 
@@ -52,22 +56,22 @@ const practiceRoutes: RouteObject[] = [
   { index: true, element: <Navigate to="agenda" replace /> },
   {
     path: 'agenda',
-    lazy: { Component: async () => (await import('./pages/agenda/AgendaPage')).AgendaPage },
+    Component: lazyComponent(async () => (await import('./pages/agenda/AgendaPage')).AgendaPage),
   },
   {
     path: 'clients',
-    lazy: { Component: async () => (await import('./pages/clients/ClientsPage')).ClientsPage },
+    Component: lazyComponent(async () => (await import('./pages/clients/ClientsPage')).ClientsPage),
   },
   {
     path: 'clients/:dossierId',
-    lazy: { Component: async () => (await import('./pages/dossier/DossierPage')).DossierPage },
+    Component: lazyComponent(async () => (await import('./pages/dossier/DossierPage')).DossierPage),
     children: dossierTabRoutes,
   },
   {
     path: 'account',
-    lazy: {
-      Component: async () => (await import('./pages/account/StaffAccountPage')).StaffAccountPage,
-    },
+    Component: lazyComponent(
+      async () => (await import('./pages/account/StaffAccountPage')).StaffAccountPage,
+    ),
   },
   { Component: RequireAdmin, children: adminRoutes },
 ];
@@ -76,13 +80,13 @@ const signedInRoutes: RouteObject[] = [
   { index: true, Component: StartRedirect },
   {
     path: 'account',
-    lazy: {
-      Component: async () => (await import('./pages/account/ClientAccountPage')).ClientAccountPage,
-    },
+    Component: lazyComponent(
+      async () => (await import('./pages/account/ClientAccountPage')).ClientAccountPage,
+    ),
   },
   {
     path: 'practices/:practiceId',
-    lazy: { Component: async () => (await import('./components/layout/Shell')).Shell },
+    Component: lazyComponent(async () => (await import('./components/layout/Shell')).Shell),
     children: practiceRoutes,
   },
 ];

@@ -1,5 +1,5 @@
 import type { Schema } from '@kiem/common/api';
-import { api } from './client';
+import { api, getBody } from './client';
 import { DOSSIER_PATH, getDossierIds, type DossierKey } from './paths';
 import { createApiQuery } from './queryClient';
 import { uploadFile, type UploadRequest } from './uploads';
@@ -21,13 +21,13 @@ export function uploadDocument(key: DossierKey, details: DocumentDetails, reques
   return uploadFile(DOCUMENTS_PATH, getDossierIds(key), request, details);
 }
 
-export async function updateDocument(
+export function updateDocument(
   key: DossierKey,
   documentId: string,
   body: Schema<'DocumentUpdate'>,
 ) {
   const path = { ...getDossierIds(key), document_id: documentId };
-  await api.PUT(DOCUMENT_PATH, { params: { path }, body });
+  return getBody(api.PUT(DOCUMENT_PATH, { params: { path }, body }));
 }
 
 export async function deleteDocument(key: DossierKey, documentId: string): Promise<void> {

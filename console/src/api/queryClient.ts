@@ -1,6 +1,6 @@
 import { QueryClient, queryOptions, type QueryKey } from '@tanstack/react-query';
 import { getBody } from './client';
-import { getErrorCode } from './errors';
+import { ApiError, getErrorCode } from './errors';
 
 export const queryClient = new QueryClient({
   defaultOptions: {
@@ -31,4 +31,14 @@ export function refreshQueries(): Promise<void> {
 /** Fetches `query` from the server, whatever the cache holds. */
 export function fetchLatest<Data>(query: ReturnType<typeof createApiQuery<Data>>): Promise<Data> {
   return queryClient.query({ ...query, staleTime: 0 });
+}
+
+/** Returns the item with `id` from a fresh fetch of `query`. Throws `not_found` if it was deleted. */
+export async function fetchLatestItem<Item extends { id: string }>(
+  query: ReturnType<typeof createApiQuery<Item[]>>,
+  id: string,
+): Promise<Item> {
+  const item = (await fetchLatest(query)).find((candidate) => candidate.id === id);
+  if (!item) throw new ApiError('not_found');
+  return item;
 }

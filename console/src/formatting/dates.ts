@@ -1,10 +1,5 @@
-import type { CalendarDate } from '@kiem/common/dates';
-import { isValid } from 'date-fns/isValid';
-import { parseISO } from 'date-fns/parseISO';
+import { getPracticeDate, type CalendarDate } from '@kiem/common/dates';
 import i18next from 'i18next';
-
-/** As a date input's `max`, this also ends the year after four typed digits. */
-export const MAX_DATE = '2099-12-31';
 
 const DATE_STYLES = {
   /** 28 February 2027 */
@@ -21,16 +16,18 @@ const DATE_STYLES = {
   full: { dateStyle: 'full' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 
+type DateStyle = keyof typeof DATE_STYLES;
+
 function getLocale(): string {
   return i18next.language === 'nl' ? 'nl-NL' : 'en-GB';
 }
 
-export function formatDate(date: CalendarDate, style: keyof typeof DATE_STYLES): string {
+export function formatDate(date: CalendarDate, style: DateStyle): string {
   // Date parses yyyy-MM-dd as UTC midnight, so formatting in UTC returns the same day everywhere.
   return new Date(date).toLocaleDateString(getLocale(), { ...DATE_STYLES[style], timeZone: 'UTC' });
 }
 
-/** Rejects the partly typed years, such as 0202, that a date input reports. */
-export function isCalendarDate(text: string): boolean {
-  return /^(19|20)\d\d-\d\d-\d\d$/.test(text) && isValid(parseISO(text));
+/** Formats the date of `instant` in the practice's time zone. */
+export function formatPracticeDate(instant: string, style: DateStyle): string {
+  return formatDate(getPracticeDate(instant), style);
 }

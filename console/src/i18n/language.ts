@@ -1,7 +1,9 @@
 import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';
 
-type ConsoleLanguage = 'nl' | 'en';
+export const CONSOLE_LANGUAGES = ['nl', 'en'] as const;
+
+export type ConsoleLanguage = (typeof CONSOLE_LANGUAGES)[number];
 
 const LANGUAGE_KEY = 'kiem.language';
 
@@ -9,6 +11,10 @@ const resourceLoaders = {
   nl: () => import('./locales/nl'),
   en: () => import('./locales/en'),
 };
+
+export function getLanguage(): ConsoleLanguage {
+  return i18next.language === 'nl' ? 'nl' : 'en';
+}
 
 async function applyLanguage(language: ConsoleLanguage): Promise<void> {
   const { resources } = await resourceLoaders[language]();

@@ -1,13 +1,12 @@
-import { Activity, lazy, Suspense } from 'react';
+import { Activity, Suspense } from 'react';
+import { lazyComponent } from '@/lazyComponent';
 import { UserContext } from './contexts';
 import { useSession } from './sessionStore';
 
-const SignInPage = lazy(async () => ({
-  default: (await import('@/pages/auth/SignInPage')).SignInPage,
-}));
-const SignedInLayout = lazy(async () => ({
-  default: (await import('@/components/layout/SignedInLayout')).SignedInLayout,
-}));
+const SignInPage = lazyComponent(async () => (await import('@/pages/auth/SignInPage')).SignInPage);
+const SignedInLayout = lazyComponent(
+  async () => (await import('@/components/layout/SignedInLayout')).SignedInLayout,
+);
 
 /** Shows the sign-in page at the requested URL. A locked page stays mounted, hidden, behind it. */
 export function RequireSession() {

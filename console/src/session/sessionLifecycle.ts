@@ -10,6 +10,7 @@ import {
   setSession,
   subscribeToSession,
 } from './sessionStore';
+import { requestUnloadConfirmation } from './unsavedChanges';
 
 // Tabs share the refresh cookie. Each announces the id of the user that it now belongs to, or null.
 const cookieOwnerChannel = new BroadcastChannel('kiem-session');
@@ -21,6 +22,11 @@ cookieOwnerChannel.onmessage = ({ data: userId }: MessageEvent<string | null>) =
 
 subscribeToSession(() => {
   if (getSession().status === 'signed_out') queryClient.clear();
+});
+
+// The effects of a locked page are unmounted, its own beforeunload listener among them.
+window.addEventListener('beforeunload', (event) => {
+  if (getSession().status === 'locked') requestUnloadConfirmation(event);
 });
 
 /** Call with the access token of a completed sign-in. */
@@ -65,6 +71,12 @@ export async function reloadUser(): Promise<void> {
 export async function signOut(): Promise<void> {
   await revokeRefreshCookie();
   location.assign(import.meta.env.BASE_URL);
+}
+
+/** Drops the unsaved input that waits behind the sign-in page. */
+export async function discardLockedSession(): Promise<void> {
+  setSession({ status: 'signed_out' });
+  await signOut();
 }
 
 export async function signOutIdleUser(): Promise<void> {

@@ -1,4 +1,5 @@
 import { useEffect, useId } from 'react';
+import { useBeforeUnload } from 'react-router';
 
 const unsavedFormIds = new Set<string>();
 
@@ -6,9 +7,14 @@ export function hasUnsavedChanges(): boolean {
   return unsavedFormIds.size > 0;
 }
 
-/** Registers the calling component as holding unsaved input for as long as it is mounted. */
+export function requestUnloadConfirmation(event: BeforeUnloadEvent): void {
+  event.preventDefault();
+}
+
+/** While the calling component is mounted, it counts as unsaved input and closing the tab asks. */
 export function useUnsavedChangesRegistration(): void {
   const formId = useId();
+  useBeforeUnload(requestUnloadConfirmation);
   useEffect(() => {
     unsavedFormIds.add(formId);
     return () => void unsavedFormIds.delete(formId);

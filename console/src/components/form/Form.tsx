@@ -7,7 +7,8 @@ import type { ApiForm } from './useApiForm';
 interface FormProps<Input extends FieldValues, Output> {
   form: ApiForm<Input, Output>;
   submitLabel: string;
-  submitProps?: ButtonProps;
+  submitSize?: ButtonProps['size'];
+  isSubmitDisabled?: boolean;
   children: ReactNode;
 }
 
@@ -15,14 +16,21 @@ interface FormProps<Input extends FieldValues, Output> {
 export function Form<Input extends FieldValues, Output>({
   form,
   submitLabel,
-  submitProps,
+  submitSize,
+  isSubmitDisabled,
   children,
 }: FormProps<Input, Output>) {
   return (
     <form noValidate onSubmit={form.submit} className="space-y-4">
       {children}
       <FormError form={form} />
-      <Button type="submit" variant="primary" isBusy={form.formState.isSubmitting} {...submitProps}>
+      <Button
+        type="submit"
+        variant="primary"
+        isBusy={form.formState.isSubmitting}
+        size={submitSize}
+        disabled={isSubmitDisabled}
+      >
         {submitLabel}
       </Button>
     </form>

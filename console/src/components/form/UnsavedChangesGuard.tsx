@@ -1,10 +1,6 @@
-import { useBeforeUnload, useBlocker } from 'react-router';
+import { useBlocker } from 'react-router';
 import { useUnsavedChangesRegistration } from '@/session/unsavedChanges';
 import { DiscardDialog } from './DiscardDialog';
-
-function requestUnloadConfirmation(event: BeforeUnloadEvent): void {
-  event.preventDefault();
-}
 
 interface UnsavedChangesGuardProps {
   isSaving?: boolean;
@@ -17,7 +13,6 @@ interface UnsavedChangesGuardProps {
  */
 export function UnsavedChangesGuard({ isSaving = false, onDiscard }: UnsavedChangesGuardProps) {
   const blocker = useBlocker(!isSaving);
-  useBeforeUnload(requestUnloadConfirmation);
   useUnsavedChangesRegistration();
 
   if (blocker.state !== 'blocked') return null;

@@ -1,7 +1,7 @@
 // Each message is a key of `fields` in errors.json.
 import { PASSWORD_MAX_LENGTH, PASSWORD_MIN_LENGTH } from '@kiem/common/limits';
 import * as z from 'zod/mini';
-import { isCalendarDate } from '@/formatting/dates';
+import { isCalendarDate, isClockTime } from '@/formatting/dateInput';
 
 // The server decides which addresses are valid; this only catches obvious typing errors.
 const EMAIL_PATTERN = /^[^\s@]+@[^\s@]+\.[^\s@]+$/;
@@ -25,10 +25,12 @@ export const optionalEmail = optionalText.check(
   z.refine((email) => email === null || isEmail(email), 'invalid_email'),
 );
 
-export const requiredDate = requiredText.check(z.refine(isCalendarDate, 'invalid'));
+export const requiredDate = requiredText.check(z.refine(isCalendarDate, 'invalid_date'));
+
+export const requiredTime = requiredText.check(z.refine(isClockTime, 'invalid_time'));
 
 export const optionalDate = optionalText.check(
-  z.refine((date) => date === null || isCalendarDate(date), 'invalid'),
+  z.refine((date) => date === null || isCalendarDate(date), 'invalid_date'),
 );
 
 export const currentPassword = z.string().check(z.minLength(1, 'required'));

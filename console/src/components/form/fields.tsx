@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/components/ui/Button';
 import { ChoiceChips } from '@/components/ui/ChoiceChips';
 import { Select, type Option } from '@/components/ui/Select';
-import { formatDate, isCalendarDate } from '@/formatting/dates';
 import { Field, type FieldLabelProps } from './Field';
 
 export interface FormFieldProps<Input extends FieldValues, Output> extends FieldLabelProps {
@@ -25,16 +24,8 @@ export function TextField<Input extends FieldValues, Output>({
   ...inputProps
 }: FormFieldProps<Input, Output> & InputProps & { onValueChange?: (value: string) => void }) {
   const { field, fieldState } = useController({ control, name });
-  // A date input orders day and month by the browser's locale, which may be mm/dd.
-  const hasDate = inputProps.type === 'date' && isCalendarDate(field.value);
   return (
-    <Field
-      label={label}
-      hint={hint}
-      isOptional={isOptional}
-      preview={hasDate ? formatDate(field.value, 'medium') : undefined}
-      errorCode={fieldState.error?.message}
-    >
+    <Field label={label} hint={hint} isOptional={isOptional} errorCode={fieldState.error?.message}>
       {(controlProps) => (
         <input
           className="control read-only:bg-neutral-container"
@@ -77,7 +68,7 @@ export function PasswordField<Input extends FieldValues, Output>({
             label={t('form.showPassword')}
             aria-pressed={isVisible}
             onClick={() => setIsVisible(!isVisible)}
-            className="absolute top-0.5 right-0.5 text-muted"
+            className="absolute top-0 right-0 text-muted"
           />
         </div>
       )}

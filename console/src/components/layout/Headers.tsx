@@ -23,7 +23,7 @@ export function PageHeader({ title, documentTitle = title, subtitle, actions }: 
 
 export function SectionHeader({ title, actions }: { title: string; actions?: ReactNode }) {
   return (
-    <div className="mb-3 flex min-h-10 flex-wrap items-center justify-between gap-3">
+    <div className="mb-3 flex min-h-11 flex-wrap items-center justify-between gap-3">
       <h2 className="text-heading">{title}</h2>
       {actions && <div className="flex flex-wrap items-center gap-2.5">{actions}</div>}
     </div>

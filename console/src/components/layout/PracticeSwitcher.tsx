@@ -12,7 +12,7 @@ export function PracticeSwitcher() {
   const { practiceId, practiceName } = useMembership();
 
   return (
-    <div className="relative flex min-h-10 shrink-0 items-center justify-between gap-2 rounded-field border px-3 py-2 text-xs font-medium hover:bg-background has-focus-visible:outline-2">
+    <div className="relative flex min-h-12 shrink-0 items-center justify-between gap-2 rounded-field border px-3 py-2 text-xs font-medium hover:bg-background has-focus-visible:outline-2">
       <span aria-hidden className="min-w-0 wrap-break-word">
         {practiceName}
       </span>

@@ -32,7 +32,7 @@ export function QueryContent<Data>({
         <div className="mb-3">
           <Alert tone="warning">
             {t('states.stale', { time: getPracticeClockTime(query.dataUpdatedAt) })}{' '}
-            <button type="button" onClick={retry} className="font-semibold underline">
+            <button type="button" onClick={retry} className="hit-area font-semibold underline">
               {t('actions.retry')}
             </button>
           </Alert>

@@ -19,7 +19,7 @@ export function Shell() {
     <MembershipContext value={membership}>
       <a
         href="#main"
-        className="card fixed top-2 left-2 z-20 px-4 py-2 font-medium not-focus:sr-only"
+        className="card fixed top-2 left-2 z-20 px-4 py-3 font-medium not-focus:sr-only"
       >
         {t('navigation.skip')}
       </a>

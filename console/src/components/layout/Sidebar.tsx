@@ -46,7 +46,7 @@ export function Sidebar() {
           <NavLink
             key={page}
             to={getPracticeRoute(practiceId, page)}
-            className="flex h-10 items-center gap-3 rounded-field px-3 font-medium text-muted transition-colors hover:bg-neutral-container aria-[current=page]:bg-primary-container aria-[current=page]:text-primary"
+            className="flex h-11 items-center gap-3 rounded-field px-3 font-medium text-muted transition-colors hover:bg-neutral-container aria-[current=page]:bg-primary-container aria-[current=page]:text-primary"
           >
             <Icon aria-hidden className="size-4.5 shrink-0" strokeWidth={1.75} />
             {t(`navigation.${page}`)}

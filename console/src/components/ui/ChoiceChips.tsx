@@ -21,14 +21,14 @@ export function ChoiceChips<Value extends string>({
       {options.map((option) => (
         <label
           key={option.value}
-          className="relative flex h-10 items-center rounded-full border bg-surface px-4 font-medium whitespace-nowrap transition-colors hover:bg-neutral-container has-checked:border-primary/40 has-checked:bg-primary-container has-checked:text-primary has-focus-visible:outline-2 has-focus-visible:outline-offset-2"
+          className="relative flex h-11 items-center rounded-full border bg-surface px-4 font-medium whitespace-nowrap transition-colors hover:bg-neutral-container has-checked:border-primary/40 has-checked:bg-primary-container has-checked:text-primary has-focus-visible:outline-2 has-focus-visible:outline-offset-2"
         >
           <input
             type="radio"
             name={groupName}
             checked={option.value === value}
             onChange={() => onChange(option.value)}
-            className="absolute inset-0 size-full cursor-pointer opacity-0"
+            className="absolute -inset-px size-[calc(100%+2px)] cursor-pointer opacity-0"
           />
           {option.label}
         </label>

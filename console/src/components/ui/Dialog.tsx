@@ -52,7 +52,7 @@ export function Dialog({
               icon={X}
               label={t('actions.close')}
               onClick={onClose}
-              className="absolute top-5 right-4"
+              className="absolute top-4 right-3"
             />
           </BaseDialog.Popup>
         </BaseDialog.Viewport>

@@ -2,18 +2,17 @@ import { Menu as BaseMenu } from '@base-ui/react/menu';
 import clsx from 'clsx';
 import { Ellipsis, type LucideIcon } from 'lucide-react';
 import type { ReactNode } from 'react';
-import { IconButton, type ButtonProps } from './Button';
+import { IconButton } from './Button';
 
 interface MenuProps {
   label: string;
-  variant?: ButtonProps['variant'];
   children: ReactNode;
 }
 
-export function Menu({ label, variant, children }: MenuProps) {
+export function Menu({ label, children }: MenuProps) {
   return (
     <BaseMenu.Root>
-      <BaseMenu.Trigger render={<IconButton icon={Ellipsis} label={label} variant={variant} />} />
+      <BaseMenu.Trigger render={<IconButton icon={Ellipsis} label={label} />} />
       {/* Inside the main landmark, where assistive technology expects the page's content. */}
       <BaseMenu.Portal container={document.getElementById('main')}>
         <BaseMenu.Positioner align="end" sideOffset={4} className="z-10">
@@ -38,7 +37,7 @@ export function MenuItem({ icon: Icon, isDestructive, onClick, children }: MenuI
     <BaseMenu.Item
       onClick={onClick}
       className={clsx(
-        'flex h-10 cursor-pointer items-center gap-2.5 rounded-field px-3 -outline-offset-2 data-highlighted:bg-primary-container',
+        'flex h-11 cursor-pointer items-center gap-2.5 rounded-field px-3 -outline-offset-2 data-highlighted:bg-primary-container',
         isDestructive && 'text-danger',
       )}
     >

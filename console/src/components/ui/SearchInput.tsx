@@ -11,7 +11,7 @@ export function SearchInput({ label, value, onChange }: SearchInputProps) {
     <div className="relative">
       <Search
         aria-hidden
-        className="pointer-events-none absolute top-3 left-3.5 size-4 text-muted"
+        className="pointer-events-none absolute top-3.5 left-3.5 size-4 text-muted"
       />
       <input
         type="search"

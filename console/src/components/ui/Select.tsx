@@ -22,7 +22,7 @@ export function Select({ options, ...props }: SelectProps) {
       </select>
       <ChevronDown
         aria-hidden
-        className="pointer-events-none absolute top-3 right-3 size-4 text-muted"
+        className="pointer-events-none absolute top-3.5 right-3 size-4 text-muted"
       />
     </div>
   );

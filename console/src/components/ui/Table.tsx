@@ -1,5 +1,6 @@
 import clsx from 'clsx';
 import type { ComponentProps, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
 interface TableProps {
   label: string;
@@ -36,6 +37,16 @@ export function HeaderCell({ className, ...props }: ComponentProps<'th'>) {
       )}
       {...props}
     />
+  );
+}
+
+/** The header of the column with each row's menu. */
+export function ActionsHeaderCell() {
+  const { t } = useTranslation();
+  return (
+    <HeaderCell className="w-0">
+      <span className="sr-only">{t('actions.title')}</span>
+    </HeaderCell>
   );
 }
 

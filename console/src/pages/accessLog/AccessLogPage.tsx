@@ -9,12 +9,13 @@ import {
   getPracticeAccessLogQuery,
   type AccessLogFilters,
 } from '@/api/accessLog';
+import { DateInput } from '@/components/form/dateInputs';
 import { Field } from '@/components/form/Field';
 import { PageHeader } from '@/components/layout/Headers';
 import { Button } from '@/components/ui/Button';
 import { Select } from '@/components/ui/Select';
 import { showErrorToast } from '@/components/ui/toastManager';
-import { isCalendarDate, MAX_DATE } from '@/formatting/dates';
+import { isCalendarDate } from '@/formatting/dateInput';
 import { useToday } from '@/hooks/useToday';
 import { useMembership } from '@/session/contexts';
 import { AccessLogTable } from './AccessLogTable';
@@ -27,16 +28,23 @@ interface FilterProps {
 }
 
 function DateFilter({ label, onChange }: FilterProps) {
+  const [value, setValue] = useState('');
+  const [isFocused, setIsFocused] = useState(false);
+  const isInvalid = !isFocused && value !== '' && !isCalendarDate(value);
+
+  function handleChange(nextValue: string): void {
+    setValue(nextValue);
+    onChange(isCalendarDate(nextValue) ? nextValue : undefined);
+  }
+
   return (
-    <Field label={label}>
+    <Field label={label} errorCode={isInvalid ? 'invalid_date' : undefined}>
       {(controlProps) => (
-        <input
-          type="date"
-          max={MAX_DATE}
-          className="control"
-          onChange={({ target }) =>
-            onChange(isCalendarDate(target.value) ? target.value : undefined)
-          }
+        <DateInput
+          value={value}
+          onChange={handleChange}
+          onFocus={() => setIsFocused(true)}
+          onBlur={() => setIsFocused(false)}
           {...controlProps}
         />
       )}

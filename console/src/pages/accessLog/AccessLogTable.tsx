@@ -1,5 +1,5 @@
 import type { Schema } from '@kiem/common/api';
-import { getPracticeClockTime, getPracticeDate } from '@kiem/common/dates';
+import { getPracticeClockTime } from '@kiem/common/dates';
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { Link } from 'react-router';
@@ -10,7 +10,7 @@ import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
 import { Cell, HeaderCell, Row, Table } from '@/components/ui/Table';
 import type { Tone } from '@/components/ui/tones';
-import { formatDate } from '@/formatting/dates';
+import { formatPracticeDate } from '@/formatting/dates';
 import { getDossierRoute } from '@/routePaths';
 import { useMembership } from '@/session/contexts';
 
@@ -45,7 +45,7 @@ function EntryRow({ entry, showsClient }: EntryRowProps) {
   return (
     <Row>
       <Cell className="whitespace-nowrap">
-        <p className="font-semibold">{formatDate(getPracticeDate(entry.occurredAt), 'medium')}</p>
+        <p className="font-semibold">{formatPracticeDate(entry.occurredAt, 'medium')}</p>
         <p className="text-muted">{getPracticeClockTime(entry.occurredAt)}</p>
       </Cell>
       <Cell>

@@ -36,12 +36,12 @@ export function ClientFilter({ value, onChange }: ClientFilterProps) {
               icon={X}
               label={t('filters.clearClient')}
               onClick={() => onChange(undefined)}
-              className="absolute top-0.5 right-0.5"
+              className="absolute top-0 right-0"
             />
           ) : (
             <Search
               aria-hidden
-              className="pointer-events-none absolute top-3 right-3 size-4 text-muted"
+              className="pointer-events-none absolute top-3.5 right-3 size-4 text-muted"
             />
           )}
           {isPicking && (

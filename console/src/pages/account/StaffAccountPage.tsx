@@ -5,15 +5,18 @@ import { useAction } from '@/api/useAction';
 import { Card } from '@/components/layout/Card';
 import { PageHeader } from '@/components/layout/Headers';
 import { ChoiceChips } from '@/components/ui/ChoiceChips';
-import { selectLanguage } from '@/i18n/language';
+import {
+  CONSOLE_LANGUAGES,
+  getLanguage,
+  selectLanguage,
+  type ConsoleLanguage,
+} from '@/i18n/language';
 import { useUser } from '@/session/contexts';
 import { PasswordCard } from './PasswordCard';
 
-const CONSOLE_LANGUAGES = ['nl', 'en'] as const;
-
 function LanguageCard() {
-  const { t, i18n } = useTranslation(['account', 'common']);
-  const languageChange = useAction(async (language: (typeof CONSOLE_LANGUAGES)[number]) => {
+  const { t } = useTranslation(['account', 'common']);
+  const languageChange = useAction(async (language: ConsoleLanguage) => {
     await selectLanguage(language);
     await setAccountLanguage(language);
   });
@@ -26,7 +29,7 @@ function LanguageCard() {
           value: language,
           label: LANGUAGE_NAMES[language],
         }))}
-        value={i18n.language === 'nl' ? 'nl' : 'en'}
+        value={getLanguage()}
         onChange={languageChange.mutate}
       />
     </Card>

@@ -23,7 +23,7 @@ function AgendaRow({ date, entry, onEdit }: AgendaRowProps) {
   const { appointment, dossier } = entry;
   const name = formatClientName(dossier);
   return (
-    <li className="flex min-h-17 items-center gap-3 border-t py-2 pr-2.5 pl-4">
+    <li className="flex min-h-17 items-center gap-3 border-t py-2 pr-1.5 pl-4">
       <div className="w-11 shrink-0 tabular-nums">
         <p className="leading-6 font-semibold">{getPracticeClockTime(appointment.startsAt)}</p>
         <p className="text-xs text-muted">{getPracticeClockTime(getEndTime(appointment))}</p>
@@ -65,7 +65,7 @@ export function AgendaDay({ date, entries, onAdd, onEdit }: AgendaDayProps) {
   const title = formatDate(date, 'weekdayLong');
   return (
     <section aria-label={title} className="card">
-      <div className="flex h-13 items-center gap-3 pr-2.5 pl-4">
+      <div className="flex h-13 items-center gap-3 pr-1.5 pl-4">
         <h2 className="text-card-title first-letter:uppercase">{title}</h2>
         {date === today && <Badge tone="primary">{t('common:today')}</Badge>}
         <p className="ml-auto text-xs text-muted">{t('count', { count: entries.length })}</p>

@@ -1,7 +1,7 @@
 import { getPracticeDate } from '@kiem/common/dates';
 import { useQuery } from '@tanstack/react-query';
 import { Plus } from 'lucide-react';
-import { lazy, Suspense, useState } from 'react';
+import { Suspense, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getAgendaQuery, type AgendaEntry } from '@/api/appointments';
 import { EmptyState } from '@/components/layout/EmptyState';
@@ -9,20 +9,25 @@ import { PageHeader } from '@/components/layout/Headers';
 import { QueryContent } from '@/components/layout/QueryContent';
 import { Button } from '@/components/ui/Button';
 import { formatDate } from '@/formatting/dates';
+import { lazyComponent } from '@/lazyComponent';
 import { useMembership } from '@/session/contexts';
 import { AgendaDay } from './AgendaDay';
 import type { AgendaDialogTarget } from './AgendaDialog';
 import { AgendaToolbar } from './AgendaToolbar';
 import { AttentionPanel } from './AttentionPanel';
+import { AGENDA_REFRESH_INTERVAL_MS } from './refreshInterval';
 import { useAgendaRange } from './useAgendaRange';
 
-const AgendaDialog = lazy(async () => ({ default: (await import('./AgendaDialog')).AgendaDialog }));
+const AgendaDialog = lazyComponent(async () => (await import('./AgendaDialog')).AgendaDialog);
 
 export function AgendaPage() {
   const { t } = useTranslation('agenda');
   const { practiceId } = useMembership();
   const range = useAgendaRange();
-  const agendaQuery = useQuery(getAgendaQuery(practiceId, range.from, range.to));
+  const agendaQuery = useQuery({
+    ...getAgendaQuery(practiceId, range.from, range.to),
+    refetchInterval: AGENDA_REFRESH_INTERVAL_MS,
+  });
   const [dialogTarget, setDialogTarget] = useState<AgendaDialogTarget>();
   const lastDay = formatDate(range.to, 'long');
 

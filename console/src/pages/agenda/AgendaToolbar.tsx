@@ -1,20 +1,16 @@
 import { ChevronLeft, ChevronRight } from 'lucide-react';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { DateInput } from '@/components/form/dateInputs';
 import { Button, IconButton } from '@/components/ui/Button';
 import { ChoiceChips } from '@/components/ui/ChoiceChips';
-import { isCalendarDate, MAX_DATE } from '@/formatting/dates';
+import { isCalendarDate } from '@/formatting/dateInput';
 import { useToday } from '@/hooks/useToday';
 import type { AgendaRange } from './useAgendaRange';
 
 export function AgendaToolbar({ range }: { range: AgendaRange }) {
   const { t } = useTranslation(['agenda', 'common']);
   const today = useToday();
-  // While a date is being typed, the input holds values that are not dates yet.
-  const [draftDate, setDraftDate] = useState<string>();
-
   function handleDateChange(date: string): void {
-    setDraftDate(date);
     if (isCalendarDate(date)) range.setDate(date);
   }
 
@@ -35,15 +31,7 @@ export function AgendaToolbar({ range }: { range: AgendaRange }) {
           onClick={range.showNext}
         />
         <div className="w-36">
-          <input
-            type="date"
-            max={MAX_DATE}
-            aria-label={t('goToDate')}
-            className="control"
-            value={draftDate ?? range.date}
-            onChange={(event) => handleDateChange(event.target.value)}
-            onBlur={() => setDraftDate(undefined)}
-          />
+          <DateInput aria-label={t('goToDate')} value={range.date} onChange={handleDateChange} />
         </div>
       </div>
       <ChoiceChips

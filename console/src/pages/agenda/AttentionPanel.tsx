@@ -1,5 +1,5 @@
 import type { Schema } from '@kiem/common/api';
-import { getPracticeClockTime, getPracticeDate } from '@kiem/common/dates';
+import { getPracticeClockTime } from '@kiem/common/dates';
 import { useQuery } from '@tanstack/react-query';
 import { CircleCheck } from 'lucide-react';
 import type { ReactNode } from 'react';
@@ -10,9 +10,10 @@ import { Card } from '@/components/layout/Card';
 import { QueryContent } from '@/components/layout/QueryContent';
 import { ListSkeleton } from '@/components/layout/Skeleton';
 import { Badge } from '@/components/ui/Badge';
-import { formatDate } from '@/formatting/dates';
+import { formatPracticeDate } from '@/formatting/dates';
 import { useMembership } from '@/session/contexts';
 import { DossierLink } from './DossierLink';
+import { AGENDA_REFRESH_INTERVAL_MS } from './refreshInterval';
 import { StatusButtons } from './StatusButtons';
 
 function AttentionGroup({ title, children }: { title: string; children: ReactNode[] }) {
@@ -53,7 +54,7 @@ function AttentionCard({ invites, overdueAppointments }: Schema<'AttentionList'>
             <div className="min-w-0">
               <DossierLink dossier={entry.dossier} />
               <p className="text-xs text-muted">
-                {formatDate(getPracticeDate(entry.appointment.startsAt), 'weekday')}{' '}
+                {formatPracticeDate(entry.appointment.startsAt, 'weekday')}{' '}
                 {getPracticeClockTime(entry.appointment.startsAt)}
               </p>
             </div>
@@ -67,7 +68,10 @@ function AttentionCard({ invites, overdueAppointments }: Schema<'AttentionList'>
 
 export function AttentionPanel() {
   const { practiceId } = useMembership();
-  const attentionQuery = useQuery(getAttentionQuery(practiceId));
+  const attentionQuery = useQuery({
+    ...getAttentionQuery(practiceId),
+    refetchInterval: AGENDA_REFRESH_INTERVAL_MS,
+  });
   return (
     <div className="min-w-0">
       <QueryContent query={attentionQuery} skeleton={<ListSkeleton rowCount={2} />}>

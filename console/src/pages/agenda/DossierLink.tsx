@@ -9,9 +9,9 @@ export function DossierLink({ dossier }: { dossier: Schema<'DossierReference'> }
   return (
     <Link
       to={getDossierRoute(practiceId, dossier.id)}
-      className="block w-fit max-w-full truncate rounded-sm leading-6 font-semibold underline-offset-4 hover:underline"
+      className="hit-area block w-fit max-w-full min-w-0 rounded-sm leading-6 font-semibold underline-offset-4 hover:underline"
     >
-      {formatClientName(dossier)}
+      <span className="block truncate">{formatClientName(dossier)}</span>
     </Link>
   );
 }

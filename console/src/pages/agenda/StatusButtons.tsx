@@ -28,7 +28,7 @@ export function StatusButtons({ entry: { appointment, dossier } }: { entry: Agen
   }
 
   return (
-    <div role="group" aria-label={t('actions.for', { name })} className="flex shrink-0 gap-1.5">
+    <div role="group" aria-label={t('actions.for', { name })} className="flex shrink-0 gap-2">
       {outcomes.map(({ status, icon: Icon }) => (
         <button
           key={status}
@@ -37,7 +37,7 @@ export function StatusButtons({ entry: { appointment, dossier } }: { entry: Agen
           title={t(`appointments:markAs.${isPlanned ? status : 'planned'}`)}
           onClick={(event) => toggleStatus(event, status)}
           className={clsx(
-            'relative flex h-9 items-center justify-center gap-1.5 rounded-full text-xs font-medium whitespace-nowrap transition active:scale-95',
+            'hit-area flex h-9 items-center justify-center gap-1.5 rounded-full text-xs font-medium whitespace-nowrap transition active:scale-95',
             isPlanned
               ? ['w-9 border', UNPRESSED_CLASSES[status]]
               : ['px-3', TONE_CLASSES[STATUS_TONES[status]]],

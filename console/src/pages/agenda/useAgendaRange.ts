@@ -1,9 +1,9 @@
 import { addCalendarDays, type CalendarDate } from '@kiem/common/dates';
 import { useSearchParams } from 'react-router';
-import { isCalendarDate } from '@/formatting/dates';
+import { isCalendarDate } from '@/formatting/dateInput';
 import { useToday } from '@/hooks/useToday';
 
-export type AgendaView = 'day' | 'week';
+type AgendaView = 'day' | 'week';
 export type AgendaRange = ReturnType<typeof useAgendaRange>;
 
 const DAY_COUNTS = { day: 1, week: 7 };

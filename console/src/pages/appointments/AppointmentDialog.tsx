@@ -6,7 +6,7 @@ import {
   updateAppointment,
   type Appointment,
 } from '@/api/appointments';
-import { fetchLatest } from '@/api/queryClient';
+import { fetchLatestItem } from '@/api/queryClient';
 import { FormDialog } from '@/components/form/FormDialog';
 import { useApiForm } from '@/components/form/useApiForm';
 import { showToast } from '@/components/ui/toastManager';
@@ -43,19 +43,17 @@ export function AppointmentDialog({
   const { practiceId } = useMembership();
   const dossierKey = { practiceId, dossierId: dossier.id };
 
-  async function loadLatest(): Promise<AppointmentInput> {
-    const appointments = await fetchLatest(getAppointmentsQuery(dossierKey));
-    const latest = appointments.find(({ id }) => id === appointment?.id);
-    // If it was deleted meanwhile, the next save reports that.
-    return latest ? getAppointmentInput(latest) : form.getValues();
-  }
-
   const form = useApiForm({
     schema: appointmentSchema,
     defaultValues: appointment
       ? getAppointmentInput(appointment)
       : { ...NEW_APPOINTMENT_INPUT, ...initialValues },
-    loadLatest,
+    loadLatest:
+      appointment &&
+      (async () =>
+        getAppointmentInput(
+          await fetchLatestItem(getAppointmentsQuery(dossierKey), appointment.id),
+        )),
     onSubmit: async (values, id) => {
       const fields = getAppointmentFields(values);
       await (appointment

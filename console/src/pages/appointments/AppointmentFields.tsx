@@ -3,9 +3,10 @@ import { useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ScanKindField } from '@/components/care/ScanKindField';
 import { CheckboxField } from '@/components/form/CheckboxField';
+import { DateField, TimeField } from '@/components/form/dateFields';
 import { ChoiceField, TextAreaField, TextField } from '@/components/form/fields';
-import { isCalendarDate, MAX_DATE } from '@/formatting/dates';
 import { formatGestationalAge } from '@/formatting/care';
+import { isCalendarDate } from '@/formatting/dateInput';
 import {
   APPOINTMENT_TYPES,
   MAX_DURATION_MINUTES,
@@ -26,11 +27,9 @@ export function AppointmentFields({ control, dueDate }: AppointmentFieldsProps) 
   return (
     <div className="space-y-4">
       <div className="grid grid-cols-[4fr_3fr_2fr] gap-3">
-        <TextField
+        <DateField
           control={control}
           name="date"
-          type="date"
-          max={MAX_DATE}
           label={t('form.date')}
           hint={
             <span aria-live="polite" className="block min-h-4.5 font-medium text-accent">
@@ -39,13 +38,7 @@ export function AppointmentFields({ control, dueDate }: AppointmentFieldsProps) 
             </span>
           }
         />
-        <TextField
-          control={control}
-          name="time"
-          type="time"
-          label={t('form.time')}
-          hint={t('form.timeHint')}
-        />
+        <TimeField control={control} name="time" label={t('form.time')} hint={t('form.timeHint')} />
         <TextField
           control={control}
           name="durationMin"

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import type { Appointment } from '@/api/appointments';
 import { BulkSharingBar, SelectAllCheckbox } from '@/components/care/sharing';
-import { HeaderCell, Table } from '@/components/ui/Table';
+import { ActionsHeaderCell, HeaderCell, Table } from '@/components/ui/Table';
 import { useSelection } from '@/hooks/useSelection';
 import { useDossier } from '@/pages/dossier/dossierContext';
 import { AppointmentRow } from './AppointmentRow';
@@ -29,9 +29,7 @@ export function AppointmentsTable({ appointments, onEdit }: AppointmentsTablePro
             <HeaderCell className="@max-xl:hidden">{t('columns.term')}</HeaderCell>
             <HeaderCell>{t('columns.status')}</HeaderCell>
             <HeaderCell>{t('common:sharing.column')}</HeaderCell>
-            <HeaderCell>
-              <span className="sr-only">{t('common:actions.title')}</span>
-            </HeaderCell>
+            <ActionsHeaderCell />
           </>
         }
       >

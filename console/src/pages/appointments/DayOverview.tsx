@@ -1,11 +1,13 @@
-import { getPracticeClockTime, toInstant } from '@kiem/common/dates';
+import { getPracticeClockTime } from '@kiem/common/dates';
+import { toInstant } from '@kiem/common/instants';
 import { useQuery } from '@tanstack/react-query';
 import { useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { getAgendaQuery, type Appointment } from '@/api/appointments';
 import { Badge } from '@/components/ui/Badge';
 import { formatAppointmentType, formatClientName } from '@/formatting/care';
-import { formatDate, isCalendarDate } from '@/formatting/dates';
+import { isCalendarDate, isClockTime } from '@/formatting/dateInput';
+import { formatDate } from '@/formatting/dates';
 import { useMembership } from '@/session/contexts';
 import type { AppointmentInput, AppointmentOutput } from './appointmentSchema';
 import { getEndTime, isOverlapping } from './timeSlots';
@@ -28,7 +30,7 @@ export function DayOverview({ control, editedAppointmentId }: DayOverviewProps) 
   );
 
   function overlapsForm(appointment: Appointment): boolean {
-    if (time === '') return false;
+    if (!isClockTime(time)) return false;
     return isOverlapping(appointment, {
       startsAt: toInstant(date, time),
       durationMin: Number(duration),

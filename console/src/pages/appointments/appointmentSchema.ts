@@ -1,7 +1,8 @@
-import { getPracticeClockTime, getPracticeDate, toInstant } from '@kiem/common/dates';
+import { getPracticeClockTime, getPracticeDate } from '@kiem/common/dates';
+import { toInstant } from '@kiem/common/instants';
 import * as z from 'zod/mini';
 import type { Appointment } from '@/api/appointments';
-import { optionalText, requiredDate, requiredText } from '@/components/form/fieldSchemas';
+import { optionalText, requiredDate, requiredTime } from '@/components/form/fieldSchemas';
 
 export const APPOINTMENT_TYPES = ['checkup', 'scan', 'intake'] as const;
 export const MIN_DURATION_MINUTES = 5;
@@ -18,7 +19,7 @@ export const appointmentSchema = z.object({
   type: z.enum(APPOINTMENT_TYPES),
   scanKind: optionalText,
   date: requiredDate,
-  time: requiredText,
+  time: requiredTime,
   durationMin: z
     .pipe(z.string(), z.transform(Number))
     .check(z.refine(isValidDuration, 'invalid_duration')),

@@ -26,11 +26,7 @@ export function ForgotPasswordPage() {
 
   return (
     <AuthLayout title={t('forgot.title')} description={t('forgot.intro')}>
-      <Form
-        form={form}
-        submitLabel={t('forgot.submit')}
-        submitProps={{ size: 'large', className: 'w-full' }}
-      >
+      <Form form={form} submitLabel={t('forgot.submit')} submitSize="fullWidth">
         <TextField
           control={form.control}
           name="email"

@@ -24,11 +24,7 @@ export function SignInForm({ fixedEmail, onResponse }: SignInFormProps) {
   });
 
   return (
-    <Form
-      form={form}
-      submitLabel={t('signIn.submit')}
-      submitProps={{ size: 'large', className: 'w-full' }}
-    >
+    <Form form={form} submitLabel={t('signIn.submit')} submitSize="fullWidth">
       <TextField
         control={form.control}
         name="email"

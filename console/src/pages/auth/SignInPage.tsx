@@ -1,16 +1,16 @@
-import { lazy } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Link } from 'react-router';
 import { AuthLayout } from '@/components/layout/AuthLayout';
 import { Alert } from '@/components/ui/Alert';
+import { lazyComponent } from '@/lazyComponent';
 import { useSecondFactor } from '@/pages/secondFactor/useSecondFactor';
-import { signOut, startSession } from '@/session/sessionLifecycle';
+import { discardLockedSession, startSession } from '@/session/sessionLifecycle';
 import type { Session } from '@/session/sessionStore';
 import { SignInForm } from './SignInForm';
 
-const SecondFactorPage = lazy(async () => ({
-  default: (await import('@/pages/secondFactor/SecondFactorPage')).SecondFactorPage,
-}));
+const SecondFactorPage = lazyComponent(
+  async () => (await import('@/pages/secondFactor/SecondFactorPage')).SecondFactorPage,
+);
 
 export function SignInPage({ session }: { session: Exclude<Session, { status: 'active' }> }) {
   const { t } = useTranslation('auth');
@@ -31,7 +31,7 @@ export function SignInPage({ session }: { session: Exclude<Session, { status: 'a
       />
       <p className="text-center">
         {isLocked ? (
-          <button type="button" className="link" onClick={() => void signOut()}>
+          <button type="button" className="link" onClick={() => void discardLockedSession()}>
             {t('signIn.otherAccount')}
           </button>
         ) : (

@@ -1,6 +1,6 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { Plus } from 'lucide-react';
-import { lazy, Suspense, useState } from 'react';
+import { Suspense, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getDossierListQuery } from '@/api/dossiers';
 import { EmptyState } from '@/components/layout/EmptyState';
@@ -11,6 +11,7 @@ import { Button } from '@/components/ui/Button';
 import { ChoiceChips } from '@/components/ui/ChoiceChips';
 import { SearchInput } from '@/components/ui/SearchInput';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
+import { lazyComponent } from '@/lazyComponent';
 import { useMembership } from '@/session/contexts';
 import { ClientsTable } from './ClientsTable';
 import { Pagination } from './Pagination';
@@ -18,9 +19,9 @@ import { FILTERS, useListParams } from './useListParams';
 
 const PAGE_SIZE = 25;
 
-const NewDossierDialog = lazy(async () => ({
-  default: (await import('@/pages/dossier/form/NewDossierDialog')).NewDossierDialog,
-}));
+const NewDossierDialog = lazyComponent(
+  async () => (await import('@/pages/dossier/form/NewDossierDialog')).NewDossierDialog,
+);
 
 export function ClientsPage() {
   const { t } = useTranslation('clients');

@@ -27,7 +27,7 @@ function SortHeaderCell({ sort, params, onSort }: SortProps & Pick<Sorting, 'sor
       <button
         type="button"
         onClick={() => onSort({ sort, order: order === 'asc' ? 'desc' : 'asc' })}
-        className="flex h-9 items-center gap-1 rounded-sm hover:text-foreground"
+        className="flex h-11 items-center gap-1 rounded-sm hover:text-foreground"
       >
         {t(`columns.${sort}`)}
         <Icon aria-hidden className="size-3.5" />

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod/mini';
 import { getDocumentsQuery, updateDocument, type DossierDocument } from '@/api/documents';
-import { fetchLatest } from '@/api/queryClient';
+import { fetchLatestItem } from '@/api/queryClient';
 import { ChoiceField, TextField } from '@/components/form/fields';
 import { requiredText } from '@/components/form/fieldSchemas';
 import { FormDialog } from '@/components/form/FormDialog';
@@ -20,28 +20,24 @@ function toFormValues({ version, title, kind }: DossierDocument) {
   return { version, title, kind };
 }
 
-export function DocumentDialog({
-  document,
-  onClose,
-}: {
+interface DocumentDialogProps {
   document: DossierDocument;
+  onSaved: (document: DossierDocument) => void;
   onClose: () => void;
-}) {
+}
+
+export function DocumentDialog({ document, onSaved, onClose }: DocumentDialogProps) {
   const { t } = useTranslation('media');
   const { dossierKey } = useDossier();
   const form = useApiForm({
     schema: documentSchema,
     defaultValues: toFormValues(document),
     onSubmit: async (values) => {
-      await updateDocument(dossierKey, document.id, values);
+      onSaved(await updateDocument(dossierKey, document.id, values));
       onClose();
     },
-    loadLatest: async () => {
-      const documents = await fetchLatest(getDocumentsQuery(dossierKey));
-      const latestDocument = documents.find(({ id }) => id === document.id);
-      if (!latestDocument) throw new Error(`Document ${document.id} was deleted`);
-      return toFormValues(latestDocument);
-    },
+    loadLatest: async () =>
+      toFormValues(await fetchLatestItem(getDocumentsQuery(dossierKey), document.id)),
   });
 
   return (

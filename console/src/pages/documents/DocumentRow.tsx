@@ -1,25 +1,26 @@
-import { getPracticeDate } from '@kiem/common/dates';
-import { BookHeart, FileText, Pencil, Trash2 } from 'lucide-react';
+import { BookHeart, FileText } from 'lucide-react';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { deleteDocument, type DossierDocument } from '@/api/documents';
 import { SelectItemCheckbox, SharedSwitch } from '@/components/care/sharing';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { IconTile } from '@/components/ui/IconTile';
-import { Menu, MenuItem, MenuSeparator } from '@/components/ui/Menu';
 import { Cell, Row } from '@/components/ui/Table';
 import { formatClientName } from '@/formatting/care';
-import { formatDate } from '@/formatting/dates';
+import { formatPracticeDate } from '@/formatting/dates';
 import { formatFileSize } from '@/formatting/fileSize';
 import type { Selection } from '@/hooks/useSelection';
 import { useDossier } from '@/pages/dossier/dossierContext';
+import { ItemMenu } from '@/pages/media/ItemMenu';
 import { DocumentDialog } from './DocumentDialog';
 import { DocumentPreviewDialog } from './DocumentPreviewDialog';
+import { isPregnancyCard } from './documentRules';
 
 interface DocumentRowProps {
   document: DossierDocument;
   selection: Selection;
-  onShared: (ids: string[]) => void;
+  /** Called when the document becomes shared, or changes its kind while it is shared. */
+  onShared: (document: DossierDocument) => void;
 }
 
 export function DocumentRow({ document, selection, onShared }: DocumentRowProps) {
@@ -28,7 +29,11 @@ export function DocumentRow({ document, selection, onShared }: DocumentRowProps)
   const [openDialog, setOpenDialog] = useState<'preview' | 'edit' | 'delete'>();
   const closeDialog = () => setOpenDialog(undefined);
   const name = document.title;
-  const isCard = document.kind === 'pregnancy_card';
+  const isCard = isPregnancyCard(document);
+
+  function handleSaved(savedDocument: DossierDocument): void {
+    if (savedDocument.shared && savedDocument.kind !== document.kind) onShared(savedDocument);
+  }
 
   return (
     <Row>
@@ -43,7 +48,7 @@ export function DocumentRow({ document, selection, onShared }: DocumentRowProps)
               type="button"
               aria-label={t('preview', { name })}
               onClick={() => setOpenDialog('preview')}
-              className="rounded-sm text-left font-semibold wrap-anywhere underline-offset-4 hover:underline"
+              className="hit-area rounded-sm text-left font-semibold wrap-anywhere underline-offset-4 hover:underline"
             >
               {name}
             </button>
@@ -55,32 +60,24 @@ export function DocumentRow({ document, selection, onShared }: DocumentRowProps)
           </div>
         </div>
       </Cell>
-      <Cell className="whitespace-nowrap">
-        {formatDate(getPracticeDate(document.createdAt), 'medium')}
-      </Cell>
+      <Cell className="whitespace-nowrap">{formatPracticeDate(document.createdAt, 'medium')}</Cell>
       <Cell>
         <SharedSwitch
           dossierKey={dossierKey}
           idsField="documentIds"
           item={document}
           name={name}
-          onShared={onShared}
+          onShared={() => onShared(document)}
         />
       </Cell>
       <Cell>
-        <Menu label={t('common:actions.for', { name })}>
-          <MenuItem icon={Pencil} onClick={() => setOpenDialog('edit')}>
-            {t('common:actions.edit')}
-          </MenuItem>
-          <MenuSeparator />
-          <MenuItem icon={Trash2} isDestructive onClick={() => setOpenDialog('delete')}>
-            {t('common:actions.delete')}
-          </MenuItem>
-        </Menu>
+        <ItemMenu name={name} onSelect={setOpenDialog} />
         {openDialog === 'preview' && (
           <DocumentPreviewDialog document={document} onClose={closeDialog} />
         )}
-        {openDialog === 'edit' && <DocumentDialog document={document} onClose={closeDialog} />}
+        {openDialog === 'edit' && (
+          <DocumentDialog document={document} onSaved={handleSaved} onClose={closeDialog} />
+        )}
         {openDialog === 'delete' && (
           <ConfirmDialog
             title={t('delete.title', { name })}

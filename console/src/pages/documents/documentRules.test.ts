@@ -22,5 +22,7 @@ test.each([
   [['letter'], []],
   [['new-card', 'old-card'], []],
 ])('sharing %j replaces %j', (newlySharedIds, expectedIds) => {
-  expect(findReplacedCards(DOCUMENTS, newlySharedIds).map(({ id }) => id)).toEqual(expectedIds);
+  const newlyShared = DOCUMENTS.filter(({ id }) => newlySharedIds.includes(id));
+
+  expect(findReplacedCards(DOCUMENTS, newlyShared).map(({ id }) => id)).toEqual(expectedIds);
 });

@@ -13,12 +13,17 @@ export function deriveDocumentDetails(fileName: string): DocumentDetails {
   return { title, kind: PREGNANCY_CARD_PATTERN.test(title) ? 'pregnancy_card' : 'other' };
 }
 
-/** Returns the shared pregnancy cards that a card among `newlySharedIds` replaces. */
+/** Returns the shared pregnancy cards in `documents` that a card among `newlyShared` replaces. */
 export function findReplacedCards(
   documents: DossierDocument[],
-  newlySharedIds: string[],
+  newlyShared: DossierDocument[],
 ): DossierDocument[] {
-  const cards = documents.filter(({ kind }) => kind === 'pregnancy_card');
-  if (!cards.some(({ id }) => newlySharedIds.includes(id))) return [];
-  return cards.filter(({ id, shared }) => shared && !newlySharedIds.includes(id));
+  if (!newlyShared.some(isPregnancyCard)) return [];
+  return documents
+    .filter((document) => document.shared && isPregnancyCard(document))
+    .filter((card) => !newlyShared.some(({ id }) => id === card.id));
+}
+
+export function isPregnancyCard({ kind }: DossierDocument): boolean {
+  return kind === 'pregnancy_card';
 }

@@ -1,50 +1,16 @@
-import { getPracticeDate } from '@kiem/common/dates';
 import { Archive, Download, Plus, Undo2 } from 'lucide-react';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { endCare, undoEndOfCare } from '@/api/dossiers';
+import { undoEndOfCare } from '@/api/dossiers';
 import { useAction } from '@/api/useAction';
 import { Card } from '@/components/layout/Card';
 import { Button } from '@/components/ui/Button';
-import { Checkbox } from '@/components/ui/Checkbox';
-import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
-import { showToast, showUndoToast } from '@/components/ui/toastManager';
-import { formatClientName } from '@/formatting/care';
-import { formatDate } from '@/formatting/dates';
+import { showToast } from '@/components/ui/toastManager';
+import { formatPracticeDate } from '@/formatting/dates';
 import { ExportDossierDialog } from '@/pages/accessLog/ExportDossierDialog';
 import type { DossierContext } from './dossierContext';
+import { EndCareDialog } from './EndCareDialog';
 import { NewDossierDialog } from './form/NewDossierDialog';
-
-interface EndCareDialogProps extends DossierContext {
-  onUndo: () => void;
-  onClose: () => void;
-}
-
-function EndCareDialog({ dossier, dossierKey, onUndo, onClose }: EndCareDialogProps) {
-  const { t } = useTranslation('dossier');
-  const [cancelAppointments, setCancelAppointments] = useState(true);
-
-  async function confirmEndOfCare(): Promise<void> {
-    await endCare(dossierKey, cancelAppointments);
-    showUndoToast(t('care.endedToast'), onUndo);
-  }
-
-  return (
-    <ConfirmDialog
-      variant="primary"
-      title={t('care.endTitle', { name: formatClientName(dossier) })}
-      description={t('care.endText')}
-      confirmLabel={t('care.end')}
-      onConfirm={confirmEndOfCare}
-      onClose={onClose}
-    >
-      <label className="flex w-fit cursor-pointer items-center gap-2.5 py-1 font-medium">
-        <Checkbox checked={cancelAppointments} onCheckedChange={setCancelAppointments} />
-        {t('care.cancelAppointments')}
-      </label>
-    </ConfirmDialog>
-  );
-}
 
 export function CareCard(context: DossierContext) {
   const { t } = useTranslation(['dossier', 'accessLog']);
@@ -60,7 +26,7 @@ export function CareCard(context: DossierContext) {
     <Card title={t('care.title')}>
       <p className="text-muted">
         {dossier.archivedAt
-          ? t('care.endedOn', { date: formatDate(getPracticeDate(dossier.archivedAt), 'long') })
+          ? t('care.endedOn', { date: formatPracticeDate(dossier.archivedAt, 'long') })
           : t('care.inCare')}
       </p>
       <div className="mt-3 flex flex-wrap gap-2">

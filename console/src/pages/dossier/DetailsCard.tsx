@@ -70,7 +70,7 @@ export function DetailsCard(context: DossierContext) {
           icon={Pencil}
           label={t('details.edit')}
           onClick={() => setIsEditing(true)}
-          className="-mr-2"
+          className="-mr-3"
         />
       }
     >

@@ -36,15 +36,14 @@ export function DossierHeader({ dossier, dossierKey }: DossierContext) {
   const name = formatClientName(dossier);
   return (
     <>
-      <nav aria-label={t('breadcrumb')} className="mb-1.5 truncate text-muted">
+      <nav aria-label={t('breadcrumb')} className="mb-1.5 flex gap-1 text-muted">
         <Link
           to={getPracticeRoute(dossierKey.practiceId, 'clients')}
-          className="underline decoration-input-border underline-offset-4 hover:text-foreground"
+          className="hit-area underline decoration-input-border underline-offset-4 hover:text-foreground"
         >
           {t('common:navigation.clients')}
         </Link>
-        {' / '}
-        {name}
+        <span className="truncate">/ {name}</span>
       </nav>
       <PageHeader
         title={name}

@@ -1,5 +1,4 @@
 import type { Schema } from '@kiem/common/api';
-import { getPracticeDate } from '@kiem/common/dates';
 import { Mail, MessageSquare, Unlink } from 'lucide-react';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,14 +9,14 @@ import { Card } from '@/components/layout/Card';
 import { Button } from '@/components/ui/Button';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { showToast } from '@/components/ui/toastManager';
-import { formatDate } from '@/formatting/dates';
+import { formatPracticeDate } from '@/formatting/dates';
 import type { DossierContext } from './dossierContext';
 import { isInviteOpen } from './inviteState';
 
 const CHANNEL_ICONS = { email: Mail, sms: MessageSquare };
 
 function formatDay(instant: string): string {
-  return formatDate(getPracticeDate(instant), 'dayMonth');
+  return formatPracticeDate(instant, 'dayMonth');
 }
 
 function InviteStateText({

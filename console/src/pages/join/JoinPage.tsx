@@ -78,10 +78,7 @@ export function JoinPage() {
   if (['invite_invalid', 'validation_failed'].includes(getErrorCode(inviteQuery.error))) {
     return (
       <AuthLayout title={t('join.invalidTitle')} description={t('join.invalidText')}>
-        <Link
-          to="/"
-          className={getButtonClasses({ variant: 'primary', size: 'large', className: 'w-full' })}
-        >
+        <Link to="/" className={getButtonClasses({ variant: 'primary', size: 'fullWidth' })}>
           {t('auth:signIn.submit')}
         </Link>
       </AuthLayout>

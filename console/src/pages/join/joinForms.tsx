@@ -1,3 +1,4 @@
+import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod/mini';
 import {
@@ -5,12 +6,11 @@ import {
   acceptStaffInviteAsNewUser,
   type LoginResponse,
 } from '@/api/account';
-import { PasswordField, TextField } from '@/components/form/fields';
+import { PasswordField, TextField, type FormFieldProps } from '@/components/form/fields';
 import { newPassword, requiredText } from '@/components/form/fieldSchemas';
 import { Form } from '@/components/form/Form';
 import { useApiForm } from '@/components/form/useApiForm';
-
-const SUBMIT_PROPS = { size: 'large', className: 'w-full' } as const;
+import { getLanguage } from '@/i18n/language';
 
 const currentUserSchema = z.object({ name: requiredText });
 const newUserSchema = z.extend(currentUserSchema, { email: z.string(), password: newPassword });
@@ -20,24 +20,29 @@ interface JoinFormProps {
   onAccepted: (response: LoginResponse) => Promise<void>;
 }
 
+function NameField<Input extends FieldValues, Output>(
+  props: Omit<FormFieldProps<Input, Output>, 'label'>,
+) {
+  const { t } = useTranslation('account');
+  return (
+    <TextField {...props} autoComplete="name" label={t('join.name')} hint={t('join.nameHint')} />
+  );
+}
+
 export function NewUserForm({ token, email, onAccepted }: JoinFormProps & { email: string }) {
-  const { t, i18n } = useTranslation(['account', 'auth']);
-  const language = i18n.language === 'nl' ? 'nl' : 'en';
+  const { t } = useTranslation(['account', 'auth']);
+
   const form = useApiForm({
     schema: newUserSchema,
     defaultValues: { name: '', email, password: '' },
     onSubmit: async ({ name, password }) =>
-      onAccepted(await acceptStaffInviteAsNewUser({ token, name, password, language })),
+      onAccepted(
+        await acceptStaffInviteAsNewUser({ token, name, password, language: getLanguage() }),
+      ),
   });
   return (
-    <Form form={form} submitLabel={t('join.createAccount')} submitProps={SUBMIT_PROPS}>
-      <TextField
-        control={form.control}
-        name="name"
-        autoComplete="name"
-        label={t('join.name')}
-        hint={t('join.nameHint')}
-      />
+    <Form form={form} submitLabel={t('join.createAccount')} submitSize="fullWidth">
+      <NameField control={form.control} name="name" />
       <TextField
         control={form.control}
         name="email"
@@ -69,14 +74,8 @@ export function CurrentUserForm({
     onSubmit: async ({ name }) => onAccepted(await acceptStaffInviteAsCurrentUser(token, name)),
   });
   return (
-    <Form form={form} submitLabel={t('join.accept')} submitProps={SUBMIT_PROPS}>
-      <TextField
-        control={form.control}
-        name="name"
-        autoComplete="name"
-        label={t('join.name')}
-        hint={t('join.nameHint')}
-      />
+    <Form form={form} submitLabel={t('join.accept')} submitSize="fullWidth">
+      <NameField control={form.control} name="name" />
     </Form>
   );
 }

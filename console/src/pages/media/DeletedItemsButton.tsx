@@ -1,5 +1,4 @@
 import type { Schema } from '@kiem/common/api';
-import { getPracticeDate } from '@kiem/common/dates';
 import { useQuery } from '@tanstack/react-query';
 import { FileText, Image, Images, Trash2 } from 'lucide-react';
 import { useState } from 'react';
@@ -13,7 +12,7 @@ import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { Dialog, DialogBody } from '@/components/ui/Dialog';
 import { IconTile } from '@/components/ui/IconTile';
 import { formatClientName, formatScanKind } from '@/formatting/care';
-import { formatDate } from '@/formatting/dates';
+import { formatDate, formatPracticeDate } from '@/formatting/dates';
 import { useDossier } from '@/pages/dossier/dossierContext';
 import { useMembership } from '@/session/contexts';
 
@@ -35,7 +34,7 @@ function DeletedItemRow({ item, onPurge }: { item: DeletedItem; onPurge: () => v
         <p className="font-medium wrap-anywhere">{getItemName(item)}</p>
         <p className="text-xs text-muted">
           {t(`deleted.types.${item.itemType}`)} ·{' '}
-          {t('deleted.date', { date: formatDate(getPracticeDate(item.deletedAt), 'medium') })}
+          {t('deleted.date', { date: formatPracticeDate(item.deletedAt, 'medium') })}
         </p>
       </div>
       <Button size="small" className="text-danger" onClick={onPurge}>

@@ -80,7 +80,7 @@ export function UploadRow({ upload, queue }: { upload: Upload; queue: UploadQueu
           />
         )}
         {upload.state.status === 'done' ? (
-          <CircleCheck aria-hidden className="m-2 size-5 text-success" />
+          <CircleCheck aria-hidden className="m-3 size-5 text-success" />
         ) : (
           <IconButton
             icon={X}

@@ -1,4 +1,3 @@
-import { getPracticeDate } from '@kiem/common/dates';
 import { Ban, Mail, Send } from 'lucide-react';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,9 +7,9 @@ import { InviteBadge } from '@/components/care/badges';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { IconTile } from '@/components/ui/IconTile';
 import { Menu, MenuItem, MenuSeparator } from '@/components/ui/Menu';
-import { Cell, HeaderCell, Row, Table } from '@/components/ui/Table';
+import { ActionsHeaderCell, Cell, HeaderCell, Row, Table } from '@/components/ui/Table';
 import { showToast } from '@/components/ui/toastManager';
-import { formatDate } from '@/formatting/dates';
+import { formatPracticeDate } from '@/formatting/dates';
 import { useMembership } from '@/session/contexts';
 
 function InvitationRow({ invitation }: { invitation: StaffInvitation }) {
@@ -39,7 +38,7 @@ function InvitationRow({ invitation }: { invitation: StaffInvitation }) {
           <InviteBadge state={status} />
           <span className="text-xs text-muted">
             {t(`invitations.hints.${status}`, {
-              date: formatDate(getPracticeDate(invitation.expiresAt), 'dayMonth'),
+              date: formatPracticeDate(invitation.expiresAt, 'dayMonth'),
             })}
           </span>
         </div>
@@ -77,9 +76,7 @@ export function InvitationTable({ invitations }: { invitations: StaffInvitation[
         <>
           <HeaderCell>{t('email')}</HeaderCell>
           <HeaderCell className="w-1/3">{t('invitations.status')}</HeaderCell>
-          <HeaderCell className="w-0">
-            <span className="sr-only">{t('common:actions.title')}</span>
-          </HeaderCell>
+          <ActionsHeaderCell />
         </>
       }
     >

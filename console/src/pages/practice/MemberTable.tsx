@@ -6,10 +6,10 @@ import { Avatar } from '@/components/ui/Avatar';
 import { Badge } from '@/components/ui/Badge';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { Menu, MenuItem, MenuSeparator } from '@/components/ui/Menu';
-import { Cell, HeaderCell, Row, Table } from '@/components/ui/Table';
+import { ActionsHeaderCell, Cell, HeaderCell, Row, Table } from '@/components/ui/Table';
 import { useMembership } from '@/session/contexts';
 import { reloadUser } from '@/session/sessionLifecycle';
-import { ChangeRoleDialog } from './staffDialogs';
+import { ChangeRoleDialog } from './ChangeRoleDialog';
 
 const ROLE_TONES = { admin: 'accent', midwife: 'primary', assistant: 'success' } as const;
 
@@ -76,9 +76,7 @@ export function MemberTable({ members }: { members: StaffMember[] }) {
         <>
           <HeaderCell>{t('staff.name')}</HeaderCell>
           <HeaderCell className="w-1/3">{t('staff.role')}</HeaderCell>
-          <HeaderCell className="w-0">
-            <span className="sr-only">{t('common:actions.title')}</span>
-          </HeaderCell>
+          <ActionsHeaderCell />
         </>
       }
     >

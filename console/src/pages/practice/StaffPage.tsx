@@ -9,7 +9,7 @@ import { Button } from '@/components/ui/Button';
 import { useMembership } from '@/session/contexts';
 import { InvitationTable } from './InvitationTable';
 import { MemberTable } from './MemberTable';
-import { InviteStaffDialog } from './staffDialogs';
+import { InviteStaffDialog } from './InviteStaffDialog';
 
 export function StaffPage() {
   const { t } = useTranslation(['practice', 'common']);

@@ -1,5 +1,5 @@
 import clsx from 'clsx';
-import { ImagePlus, Pencil, Trash2 } from 'lucide-react';
+import { ImagePlus } from 'lucide-react';
 import { useState } from 'react';
 import { useDropzone } from 'react-dropzone';
 import { useTranslation } from 'react-i18next';
@@ -7,11 +7,11 @@ import { deleteScanStudy, type ScanStudy } from '@/api/scans';
 import { SelectItemCheckbox, SharedSwitch } from '@/components/care/sharing';
 import { Badge } from '@/components/ui/Badge';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
-import { Menu, MenuItem, MenuSeparator } from '@/components/ui/Menu';
 import { formatClientName, formatGestationalAge, formatScanKind } from '@/formatting/care';
 import { formatDate } from '@/formatting/dates';
 import type { Selection } from '@/hooks/useSelection';
 import { useDossier } from '@/pages/dossier/dossierContext';
+import { ItemMenu } from '@/pages/media/ItemMenu';
 import { ImagePreviewDialog } from './ImagePreviewDialog';
 import { ScanImageView } from './ScanImageView';
 import { ScanStudyDialog } from './ScanStudyDialog';
@@ -58,15 +58,7 @@ function StudyMenu({ study, name }: { study: ScanStudy; name: string }) {
   const closeDialog = () => setOpenDialog(undefined);
   return (
     <>
-      <Menu label={t('common:actions.for', { name })}>
-        <MenuItem icon={Pencil} onClick={() => setOpenDialog('edit')}>
-          {t('common:actions.edit')}
-        </MenuItem>
-        <MenuSeparator />
-        <MenuItem icon={Trash2} isDestructive onClick={() => setOpenDialog('delete')}>
-          {t('common:actions.delete')}
-        </MenuItem>
-      </Menu>
+      <ItemMenu name={name} onSelect={setOpenDialog} />
       {openDialog === 'edit' && <ScanStudyDialog study={study} onClose={closeDialog} />}
       {openDialog === 'delete' && (
         <ConfirmDialog

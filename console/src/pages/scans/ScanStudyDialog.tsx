@@ -1,15 +1,16 @@
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod/mini';
-import { fetchLatest } from '@/api/queryClient';
+import { fetchLatestItem } from '@/api/queryClient';
 import { createScanStudy, getScanStudiesQuery, updateScanStudy, type ScanStudy } from '@/api/scans';
 import { ScanKindField } from '@/components/care/ScanKindField';
-import { TextAreaField, TextField } from '@/components/form/fields';
+import { DateField } from '@/components/form/dateFields';
+import { TextAreaField } from '@/components/form/fields';
 import { optionalText, requiredDate, requiredText } from '@/components/form/fieldSchemas';
 import { FormDialog } from '@/components/form/FormDialog';
 import { useApiForm } from '@/components/form/useApiForm';
 import { formatClientName, formatGestationalAge } from '@/formatting/care';
-import { isCalendarDate, MAX_DATE } from '@/formatting/dates';
+import { isCalendarDate } from '@/formatting/dateInput';
 import { useToday } from '@/hooks/useToday';
 import { useDossier } from '@/pages/dossier/dossierContext';
 import { suggestScanKind } from './suggestScanKind';
@@ -50,12 +51,9 @@ export function ScanStudyDialog({ study, fileCount = 0, onSaved, onClose }: Scan
       onSaved?.(savedStudy);
       onClose();
     },
-    loadLatest: async () => {
-      const studies = await fetchLatest(getScanStudiesQuery(dossierKey));
-      const latestStudy = studies.find(({ id }) => id === study?.id);
-      if (!latestStudy) throw new Error(`Scan study ${study?.id} was deleted`);
-      return toFormValues(latestStudy);
-    },
+    loadLatest:
+      study &&
+      (async () => toFormValues(await fetchLatestItem(getScanStudiesQuery(dossierKey), study.id))),
   });
   const date = useWatch({ control: form.control, name: 'date' });
   const createLabel =
@@ -72,11 +70,9 @@ export function ScanStudyDialog({ study, fileCount = 0, onSaved, onClose }: Scan
       onClose={onClose}
     >
       <ScanKindField control={form.control} name="kind" label={t('scans.form.kind')} />
-      <TextField
+      <DateField
         control={form.control}
         name="date"
-        type="date"
-        max={MAX_DATE}
         label={t('scans.form.date')}
         hint={
           isCalendarDate(date) &&

@@ -27,11 +27,7 @@ export function CodeForm({
   });
 
   return (
-    <Form
-      form={form}
-      submitLabel={t('secondFactor.submit')}
-      submitProps={{ size: 'large', className: 'w-full' }}
-    >
+    <Form form={form} submitLabel={t('secondFactor.submit')} submitSize="fullWidth">
       <div className="[&_input]:h-14 [&_input]:text-center [&_input]:text-2xl [&_input]:tracking-[0.2em] [&_input]:tabular-nums">
         <TextField
           control={form.control}

@@ -54,7 +54,8 @@ export function RecoveryCodesStep({ recoveryCodes, onContinue }: RecoveryCodesSt
       <Form
         form={form}
         submitLabel={t('recoveryCodes.continue')}
-        submitProps={{ size: 'large', className: 'w-full', disabled: !isStored }}
+        submitSize="fullWidth"
+        isSubmitDisabled={!isStored}
       >
         <CheckboxField control={form.control} name="isStored" label={t('recoveryCodes.stored')} />
       </Form>

@@ -17,7 +17,7 @@ interface StepAction {
 function StepActions({ actions = [], onBack }: { actions?: StepAction[]; onBack: () => void }) {
   const { t } = useTranslation('auth');
   return (
-    <div className="flex flex-col items-center gap-3">
+    <div className="flex flex-col items-center gap-6">
       {[...actions, { label: t('forgot.back'), onClick: onBack }].map(({ label, onClick }) => (
         <button key={label} type="button" className="link" onClick={onClick}>
           {label}

@@ -1,9 +1,9 @@
 import { LANGUAGE_NAMES, LANGUAGES } from '@kiem/common/languages';
 import type { Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { DateField } from '@/components/form/dateFields';
 import { FieldRow } from '@/components/form/Field';
 import { SelectField, TextField } from '@/components/form/fields';
-import { useToday } from '@/hooks/useToday';
 import type { DossierInput, DossierOutput } from './dossierSchema';
 
 const LANGUAGE_OPTIONS = LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value] }));
@@ -15,7 +15,7 @@ interface ClientFieldsProps {
 
 export function ClientFields({ control, onPhoneChange }: ClientFieldsProps) {
   const { t } = useTranslation('dossier');
-  const today = useToday();
+
   return (
     <>
       <FieldRow>
@@ -23,11 +23,9 @@ export function ClientFields({ control, onPhoneChange }: ClientFieldsProps) {
         <TextField control={control} name="familyName" label={t('fields.familyName')} />
       </FieldRow>
       <FieldRow>
-        <TextField
+        <DateField
           control={control}
           name="dateOfBirth"
-          type="date"
-          max={today}
           label={t('fields.dateOfBirth')}
           hint={t('form.dateOfBirthHint')}
           isOptional

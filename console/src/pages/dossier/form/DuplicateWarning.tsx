@@ -41,7 +41,7 @@ export function DuplicateWarning({
       <ul>
         {[...duplicates.values()].map((duplicate) => (
           <li key={duplicate.id}>
-            <Link to={getDossierRoute(practiceId, duplicate.id)} className="underline">
+            <Link to={getDossierRoute(practiceId, duplicate.id)} className="hit-area underline">
               {formatClientName(duplicate)}
             </Link>
             {' · '}

@@ -1,9 +1,10 @@
 import { useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { DateField } from '@/components/form/dateFields';
 import { FieldRow } from '@/components/form/Field';
 import { TextField } from '@/components/form/fields';
-import { isCalendarDate, MAX_DATE } from '@/formatting/dates';
 import { formatGestationalAge } from '@/formatting/care';
+import { isCalendarDate } from '@/formatting/dateInput';
 import { useToday } from '@/hooks/useToday';
 import type { DossierInput, DossierOutput } from './dossierSchema';
 
@@ -25,20 +26,16 @@ export function PregnancyFields({ control, dueDateHint, onDateChange }: Pregnanc
   return (
     <>
       <FieldRow>
-        <TextField
+        <DateField
           control={control}
           name="startDate"
-          type="date"
-          max={MAX_DATE}
           label={t('fields.startDate')}
           hint={t('form.startDateHint')}
           onValueChange={(date) => onDateChange?.('startDate', date)}
         />
-        <TextField
+        <DateField
           control={control}
           name="dueDate"
-          type="date"
-          max={MAX_DATE}
           label={t('fields.dueDate')}
           hint={
             <>

@@ -9,7 +9,7 @@ import {
   requiredDate,
   requiredText,
 } from '@/components/form/fieldSchemas';
-import { isCalendarDate } from '@/formatting/dates';
+import { isCalendarDate } from '@/formatting/dateInput';
 
 function isDueDateInRange({ startDate, dueDate }: { startDate: string; dueDate: string }): boolean {
   if (!isCalendarDate(startDate) || !isCalendarDate(dueDate)) return true;
