@@ -1,6 +1,7 @@
-import { randomUUID } from 'node:crypto';
+import { randomInt, randomUUID } from 'node:crypto';
 import type { Schema } from '@kiem/common/api';
-import { addCalendarDays, getPracticeDate, toInstant } from '@kiem/common/dates';
+import { addCalendarDays, getPracticeDate } from '@kiem/common/dates';
+import { toInstant } from '@kiem/common/instants';
 import type { ApiClient, Login } from './api';
 import type { Inbox } from './inbox';
 
@@ -20,6 +21,11 @@ export function getDate(dayOffset: number): string {
 /** Tests share one database, and an address identifies an account. */
 export function createEmail(prefix = 'client'): string {
   return `${prefix}-${randomUUID().slice(0, 8)}@example.org`;
+}
+
+/** A verified number identifies an account too. */
+export function createPhoneNumber(): string {
+  return `+3161${randomInt(1_000_000, 9_999_999)}`;
 }
 
 /** A fresh practice. Its methods arrange data through the API. */
@@ -96,6 +102,11 @@ export class Practice {
       shared: true,
       ...fields,
     });
+  }
+
+  async endCare(dossier: Dossier): Promise<void> {
+    const api = await this.getApi();
+    await api.post(`/dossiers/${dossier.id}/end-of-care`, { cancelAppointments: true });
   }
 
   async getDossier(dossier: Dossier): Promise<Dossier> {
