@@ -1,7 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
+import { BackHandler } from 'react-native';
 
 import { PASSWORD } from '../dev/memoryApi/createMemoryApi';
-import { fillField, pressButton } from '../dev/testing/interactions';
+import { fillField, pressButton, pressButtons } from '../dev/testing/interactions';
+import { flushPromises } from '../dev/testing/launchServices';
 import { createClientFixture, launchApp, renderApp } from '../dev/testing/renderApp';
 import { LOCK_TIMEOUT_MS } from './services/account/lock';
 
@@ -10,7 +12,7 @@ async function renderHome() {
   fixture.api.addScanStudy(fixture.dossier);
   const app = await renderApp({ ...fixture, biometricKind: null });
   await screen.findByText('Week 11');
-  return app;
+  return { ...fixture, ...app };
 }
 
 async function unlockWithPassword() {
@@ -39,6 +41,22 @@ test('the lock covers an open sheet, and unlocking returns to it', async () => {
   await unlockWithPassword();
 
   expect(await screen.findByText('Share this photo?')).toBeOnTheScreen();
+});
+
+test("under the lock, Android's back button leaves the app instead of closing a sheet", async () => {
+  const addBackListener = jest.spyOn(BackHandler, 'addEventListener');
+  const exitApp = jest.spyOn(BackHandler, 'exitApp').mockImplementation();
+  const { api, dossier, phone } = await renderHome();
+  await pressButtons(/^Scans/, /^Dating scan/, 'Share');
+  api.addAppointment(dossier);
+  await act(() => phone.spendTimeInBackground(LOCK_TIMEOUT_MS));
+  await act(flushPromises);
+
+  // The listener that was added last runs first.
+  const [, handleBackPress] = addBackListener.mock.lastCall;
+  await act(() => handleBackPress());
+
+  expect(exitApp).toHaveBeenCalled();
 });
 
 test('a hardware keyboard cannot press a button under the lock', async () => {

@@ -1,4 +1,4 @@
-import { use, useEffect, useId, useLayoutEffect } from 'react';
+import { use, useEffect, useEffectEvent, useId, useLayoutEffect } from 'react';
 import { BackHandler } from 'react-native';
 
 import { ThemeVariantContext } from '../../theme/useTheme';
@@ -18,7 +18,7 @@ function SheetPortal(panelProps: SheetPanelProps) {
   const id = useId();
   const { setSheet } = useOverlays();
   const themeVariant = use(ThemeVariantContext);
-  const { onClose } = panelProps;
+  const closeSheet = useEffectEvent(panelProps.onClose);
 
   useLayoutEffect(() => {
     setSheet(
@@ -30,13 +30,14 @@ function SheetPortal(panelProps: SheetPanelProps) {
     return () => setSheet(id, null);
   }, [id, panelProps, setSheet, themeVariant]);
 
+  // Subscribes once: the newest listener runs first, and that must stay the lock's.
   useEffect(() => {
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onClose();
+      closeSheet();
       return true;
     });
     return () => subscription.remove();
-  }, [onClose]);
+  }, []);
 
   return null;
 }
