@@ -51,6 +51,18 @@ describe('token refresh', () => {
     expect(services.careStore.getState().syncError).toBeNull();
   });
 
+  test('rotated tokens that could not be saved are not used', async () => {
+    const { api, phone, services } = await launchSignedIn();
+    const { client } = services.sessionStore.getState();
+    const savedTokens = client.getTokens();
+    api.expireAccessTokens();
+    jest.spyOn(phone.gateways.secureStore, 'setItem').mockRejectedValueOnce(new Error('Disk full'));
+
+    await expect(client.request({ url: '/me' })).rejects.toThrow('Disk full');
+
+    expect(client.getTokens()).toBe(savedTokens);
+  });
+
   test('a network failure during the refresh does not sign out', async () => {
     const { api, services, sync } = await launchSignedIn();
     api.expireAccessTokens();
@@ -116,6 +128,25 @@ describe('erasure', () => {
     expect(await secureStore.getItem('tokens')).toBeNull();
     expect([...files.media.listFiles(), ...files.exports.listFiles()]).toEqual([]);
     expect(phone.log.pushUnregisterCount).toBe(1);
+  });
+
+  test('a launch completes an erasure that the end of the process interrupted', async () => {
+    const { phone } = await launchSignedIn();
+    await phone.gateways.secureStore.deleteItem('tokens');
+
+    await launchServices(phone);
+
+    expect(await phone.gateways.cache.loadRecords()).toEqual({});
+  });
+
+  test("a sign-in removes what a failed erasure left of the previous user's cache", async () => {
+    const { api, dossier, phone, services } = await launchSignedIn();
+    await services.account.actions.signOut();
+    await phone.gateways.cache.updateRecords({ [dossier.id]: '{}' });
+
+    await services.signIn.signIn(api.addAccount('lotte@example.org').user.email, PASSWORD);
+
+    expect(await phone.gateways.cache.loadRecords()).not.toHaveProperty([dossier.id]);
   });
 
   test('an offline sign-out reaches the server at a later launch', async () => {
