@@ -12,6 +12,11 @@ const NON_HERMES_IMPORTS = {
   regex: '^(@kiem/common/instants|@date-fns/tz)',
   message: 'This module needs Intl options that Hermes may lack; use @kiem/common/dates.',
 };
+const NATIVE_MODAL_IMPORTS = {
+  regex: '^react-native$',
+  importNames: ['Alert', 'Modal'],
+  message: 'A native modal draws above the lock screen; use Sheet.',
+};
 const VIEW_IMPORTS = {
   regex: '/(screens|components|navigation|hooks)/',
   message: 'Services, stores, gateways and the API client do not depend on the interface.',
@@ -40,7 +45,7 @@ function restrictImports(files, ...patterns) {
 }
 
 function restrictMobileImports(files, ...patterns) {
-  return restrictImports(files, NON_HERMES_IMPORTS, ...patterns);
+  return restrictImports(files, NON_HERMES_IMPORTS, NATIVE_MODAL_IMPORTS, ...patterns);
 }
 
 export default defineConfig(
