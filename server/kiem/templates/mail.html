@@ -30,7 +30,7 @@
           <table role="presentation" width="100%" cellpadding="0" cellspacing="0" style="max-width: 520px; table-layout: fixed; font-family: {{ sans }}; text-align: center; overflow-wrap: break-word">
             <tr>
               <td class="card" style="padding: 36px 28px 28px; background: #ffffff; border: 1px solid #ede0e8; border-radius: 20px">
-                <img src="{{ public_url }}/static/icon.png" width="72" height="72" alt="Kiem" style="border: 0" />
+                <img src="{{ public_url }}/static/icon.png" width="72" height="72" alt="Kiem" style="border: 0; background: #ffffff; border-radius: 36px" />
                 <h1 class="text" style="margin: 16px 0 12px; font-family: {{ serif }}; font-size: 30px; line-height: 36px; color: #2b2530">
                   {{ render_heading(content.heading, "color: #984d7a") }}
                 </h1>
