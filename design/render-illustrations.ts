@@ -96,7 +96,10 @@ function listIllustrationAssets(sourcePath: string): Asset[] {
     { sourcePath, outputPath: `mobile/assets/illustrations/${name}-dark.webp`, css: DARK_CSS },
   ];
   if (CONSOLE_ILLUSTRATION_NAMES.has(name)) {
-    assets.push({ sourcePath, outputPath: `console/src/assets/${name}.webp` });
+    assets.push(
+      { sourcePath, outputPath: `console/src/assets/${name}.webp` },
+      { sourcePath, outputPath: `console/src/assets/${name}-dark.webp`, css: DARK_CSS },
+    );
   }
   if (SERVER_ILLUSTRATION_NAMES.has(name)) {
     assets.push(

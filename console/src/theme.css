@@ -61,7 +61,7 @@
 @utility control {
   @apply min-h-11 w-full rounded-field border border-input-border bg-surface px-3 text-sm;
   @apply placeholder:text-muted disabled:opacity-60 aria-invalid:border-danger;
-  @apply focus-visible:-outline-offset-1;
+  @apply focus-visible:-outline-offset-1 aria-invalid:outline-danger;
 }
 
 /* Extends a smaller control's pointer target to 44 pixels without changing the layout. */

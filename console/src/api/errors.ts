@@ -3,7 +3,7 @@ import { t } from 'i18next';
 import errorTexts from '@/i18n/locales/en/errors.json';
 
 export type ErrorCode = Schema<'ErrorCode'> | 'network_error';
-export type FieldErrorCode = keyof typeof errorTexts.fields;
+type FieldErrorCode = keyof typeof errorTexts.fields;
 
 type FieldErrors = Schema<'ErrorResponse'>['fields'];
 

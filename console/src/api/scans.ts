@@ -8,7 +8,6 @@ const STUDIES_PATH = `${DOSSIER_PATH}/scans` as const;
 const STUDY_PATH = `${STUDIES_PATH}/{study_id}` as const;
 
 export type ScanStudy = Schema<'StaffScanStudy'>;
-export type ScanImage = Schema<'StaffScanImage'>;
 
 function getStudyIds(key: DossierKey, studyId: string) {
   return { ...getDossierIds(key), study_id: studyId };

@@ -17,6 +17,7 @@ function ParsingInput({
   value,
   parse,
   onChange,
+  onFocus,
   onBlur,
   ...inputProps
 }: InputProps & { parse: (text: string) => string | undefined }) {
@@ -29,6 +30,10 @@ function ParsingInput({
       onChange={({ target }) => {
         setTypedText(target.value);
         onChange(parse(target.value) ?? target.value);
+      }}
+      onFocus={(event) => {
+        event.target.select();
+        onFocus?.(event);
       }}
       onBlur={(event) => {
         setTypedText(undefined);

@@ -79,14 +79,17 @@ export function PasswordField<Input extends FieldValues, Output>({
 export function TextAreaField<Input extends FieldValues, Output>({
   control,
   name,
-  rows = 3,
   ...labelProps
-}: FormFieldProps<Input, Output> & { rows?: number }) {
+}: FormFieldProps<Input, Output>) {
   const { field, fieldState } = useController({ control, name });
   return (
     <Field {...labelProps} errorCode={fieldState.error?.message}>
       {(controlProps) => (
-        <textarea rows={rows} className="control block py-2.5" {...controlProps} {...field} />
+        <textarea
+          className="control block field-sizing-content min-h-24 py-2.5"
+          {...controlProps}
+          {...field}
+        />
       )}
     </Field>
   );

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import welcomeImage from '@/assets/welcome.webp';
 import { Brand } from './Brand';
+import { Illustration } from './Illustration';
 import { LanguageButton } from './LanguageButton';
 
 interface AuthLayoutProps {
@@ -30,9 +30,8 @@ export function AuthLayout({ title, description, children }: AuthLayoutProps) {
         </div>
       </div>
       <div className="hidden flex-col items-center justify-center gap-8 p-10 lg:flex">
-        <img
-          src={welcomeImage}
-          alt=""
+        <Illustration
+          name="welcome"
           className="h-104 w-80 rounded-t-full rounded-b-4xl border bg-surface object-cover object-bottom"
         />
         <p className="max-w-sm text-center text-title text-balance">{t('tagline')}</p>

@@ -1,7 +1,6 @@
 import { RotateCw } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
 import { translateError } from '@/api/errors';
-import errorImage from '@/assets/error.webp';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from './EmptyState';
 
@@ -10,7 +9,7 @@ export function ErrorState({ error, onRetry }: { error: unknown; onRetry: () => 
   return (
     <div role="alert">
       <EmptyState
-        image={errorImage}
+        illustration="error"
         title={t('states.errorTitle')}
         description={translateError(error)}
         action={

@@ -4,10 +4,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Navigate } from 'react-router';
 import { deleteAccount, getAppLinksQuery } from '@/api/account';
-import welcomeImage from '@/assets/welcome.webp';
 import { Brand } from '@/components/layout/Brand';
 import { Card } from '@/components/layout/Card';
 import { PageHeader } from '@/components/layout/Headers';
+import { Illustration } from '@/components/layout/Illustration';
 import { LanguageButton } from '@/components/layout/LanguageButton';
 import { Button, getButtonClasses } from '@/components/ui/Button';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
@@ -44,7 +44,7 @@ function AppCard() {
           )}
         </div>
       </div>
-      <img src={welcomeImage} alt="" className="size-36 object-contain max-sm:hidden" />
+      <Illustration name="welcome" className="size-36 object-contain max-sm:hidden" />
     </section>
   );
 }

@@ -2,11 +2,10 @@ import type { CalendarDate } from '@kiem/common/dates';
 import { useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ScanKindField } from '@/components/care/ScanKindField';
+import { TermHint } from '@/components/care/TermHint';
 import { CheckboxField } from '@/components/form/CheckboxField';
 import { DateField, TimeField } from '@/components/form/dateFields';
 import { ChoiceField, TextAreaField, TextField } from '@/components/form/fields';
-import { formatGestationalAge } from '@/formatting/care';
-import { isCalendarDate } from '@/formatting/dateInput';
 import {
   APPOINTMENT_TYPES,
   MAX_DURATION_MINUTES,
@@ -31,12 +30,7 @@ export function AppointmentFields({ control, dueDate }: AppointmentFieldsProps) 
           control={control}
           name="date"
           label={t('form.date')}
-          hint={
-            <span aria-live="polite" className="block min-h-4.5 font-medium text-accent">
-              {isCalendarDate(date) &&
-                t('form.term', { term: formatGestationalAge(dueDate, date) })}
-            </span>
-          }
+          hint={<TermHint dueDate={dueDate} date={date} />}
         />
         <TimeField control={control} name="time" label={t('form.time')} hint={t('form.timeHint')} />
         <TextField

@@ -76,6 +76,7 @@ export function AppointmentRow({ appointment, selection, onEdit }: AppointmentRo
   const time = getPracticeClockTime(appointment.startsAt);
   const type = formatAppointmentType(appointment);
   const term = formatGestationalAge(dossier.dueDate, date);
+  const details = [appointment.location, appointment.note].filter(Boolean).join(' · ');
   const name = `${type}, ${day} ${time}`;
 
   return (
@@ -91,7 +92,9 @@ export function AppointmentRow({ appointment, selection, onEdit }: AppointmentRo
       </Cell>
       <Cell className="w-1/4 max-w-0">
         <p className="truncate">{type}</p>
-        <p className="truncate text-xs text-muted @max-xl:hidden">{appointment.location}</p>
+        <p title={details} className="truncate text-xs text-muted @max-xl:hidden">
+          {details}
+        </p>
         <p className="text-muted @xl:hidden">{term}</p>
       </Cell>
       <Cell className="@max-xl:hidden">{term}</Cell>

@@ -29,6 +29,7 @@ export function DocumentRow({ document, selection, onShared }: DocumentRowProps)
   const [openDialog, setOpenDialog] = useState<'preview' | 'edit' | 'delete'>();
   const closeDialog = () => setOpenDialog(undefined);
   const name = document.title;
+  const cardLabel = t('documents.kinds.pregnancy_card');
   const isCard = isPregnancyCard(document);
 
   function handleSaved(savedDocument: DossierDocument): void {
@@ -53,7 +54,7 @@ export function DocumentRow({ document, selection, onShared }: DocumentRowProps)
               {name}
             </button>
             <p className="text-xs text-muted">
-              {isCard && `${t('documents.kinds.pregnancy_card')} · `}
+              {isCard && name !== cardLabel && `${cardLabel} · `}
               {t('documents.pageCount', { count: document.pageCount })} ·{' '}
               {formatFileSize(document.bytes)}
             </p>

@@ -3,7 +3,6 @@ import { BookHeart, Plus } from 'lucide-react';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getDocumentsQuery, uploadDocument, type DocumentDetails } from '@/api/documents';
-import emptyDocumentsImage from '@/assets/empty-documents.webp';
 import { EmptyState } from '@/components/layout/EmptyState';
 import { SectionHeader } from '@/components/layout/Headers';
 import { QueryContent } from '@/components/layout/QueryContent';
@@ -67,7 +66,7 @@ export function DocumentsTab() {
         {(documents) =>
           documents.length === 0 ? (
             <EmptyState
-              image={emptyDocumentsImage}
+              illustration="empty-documents"
               title={t('documents.empty.title')}
               description={t('documents.empty.text')}
             />

@@ -26,6 +26,22 @@ function getPollInterval(dossier: Dossier | undefined): number | false {
   return elapsedMs < DELIVERY_POLL_TIMEOUT_MS && DELIVERY_POLL_INTERVAL_MS;
 }
 
+/** The invite comes first for as long as no account is linked, because it then needs staff. */
+function DossierCards(context: DossierContext) {
+  const cards = [
+    <div key="details" className="min-w-0 md:max-xl:row-span-2">
+      <DetailsCard {...context} />
+    </div>,
+    <InviteCard key="invite" {...context} />,
+  ];
+  return (
+    <div className="grid items-start gap-4 md:max-xl:grid-cols-2 md:max-xl:grid-rows-[auto_1fr]">
+      {context.dossier.linkedAccount ? cards : cards.toReversed()}
+      <CareCard {...context} />
+    </div>
+  );
+}
+
 function DossierEditor(context: DossierContext) {
   const { t } = useTranslation('dossier');
   const { counts } = context.dossier;
@@ -45,13 +61,7 @@ function DossierEditor(context: DossierContext) {
         <div className="min-w-0">
           <Outlet context={context} />
         </div>
-        <div className="grid items-start gap-4 md:max-xl:grid-cols-2">
-          <DetailsCard {...context} />
-          <div className="min-w-0 space-y-4">
-            <InviteCard {...context} />
-            <CareCard {...context} />
-          </div>
-        </div>
+        <DossierCards {...context} />
       </div>
     </>
   );

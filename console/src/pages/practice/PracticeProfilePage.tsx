@@ -61,7 +61,6 @@ function PracticeEditor({ practice }: { practice: Practice }) {
             <TextAreaField
               control={control}
               name="whenToCall"
-              rows={5}
               label={t('profile.whenToCall')}
               hint={t('profile.whenToCallHint')}
               isOptional

@@ -4,13 +4,13 @@ import * as z from 'zod/mini';
 import { fetchLatestItem } from '@/api/queryClient';
 import { createScanStudy, getScanStudiesQuery, updateScanStudy, type ScanStudy } from '@/api/scans';
 import { ScanKindField } from '@/components/care/ScanKindField';
+import { TermHint } from '@/components/care/TermHint';
 import { DateField } from '@/components/form/dateFields';
 import { TextAreaField } from '@/components/form/fields';
 import { optionalText, requiredDate, requiredText } from '@/components/form/fieldSchemas';
 import { FormDialog } from '@/components/form/FormDialog';
 import { useApiForm } from '@/components/form/useApiForm';
-import { formatClientName, formatGestationalAge } from '@/formatting/care';
-import { isCalendarDate } from '@/formatting/dateInput';
+import { formatClientName } from '@/formatting/care';
 import { useToday } from '@/hooks/useToday';
 import { useDossier } from '@/pages/dossier/dossierContext';
 import { suggestScanKind } from './suggestScanKind';
@@ -74,10 +74,7 @@ export function ScanStudyDialog({ study, fileCount = 0, onSaved, onClose }: Scan
         control={form.control}
         name="date"
         label={t('scans.form.date')}
-        hint={
-          isCalendarDate(date) &&
-          t('scans.form.term', { term: formatGestationalAge(dossier.dueDate, date) })
-        }
+        hint={<TermHint dueDate={dossier.dueDate} date={date} />}
       />
       <TextAreaField
         control={form.control}

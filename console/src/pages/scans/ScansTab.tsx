@@ -3,7 +3,6 @@ import { Plus } from 'lucide-react';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getScanStudiesQuery, uploadScanImage, type ScanStudy } from '@/api/scans';
-import emptyScansImage from '@/assets/empty-scans.webp';
 import { BulkSharingBar } from '@/components/care/sharing';
 import { EmptyState } from '@/components/layout/EmptyState';
 import { SectionHeader } from '@/components/layout/Headers';
@@ -36,7 +35,7 @@ function ScanStudyList({ studies, onAddImages }: ScanStudyListProps) {
   if (studies.length === 0) {
     return (
       <EmptyState
-        image={emptyScansImage}
+        illustration="empty-scans"
         title={t('scans.empty.title')}
         description={t('scans.empty.text')}
       />
