@@ -53,6 +53,21 @@ test('an appointment is added for a client found by search', async ({
   await expect(page.getByRole('main').getByRole('listitem')).toHaveText([/14:20.*Elif Yılmaz/]);
 });
 
+test("an open agenda picks up a colleague's appointment", async ({
+  page,
+  practice,
+  openAsMidwife,
+}) => {
+  await page.clock.install();
+  await openAsMidwife(`agenda?date=${getDate(1)}`);
+  await expect(page.getByText('Nothing planned on this day')).toBeVisible();
+  await practice.createAppointment(await practice.createDossier(), getDate(1), '09:00');
+
+  await page.clock.fastForward('02:00');
+
+  await expect(page.getByRole('main').getByRole('listitem')).toContainText('09:00');
+});
+
 test.describe('a planned appointment', () => {
   let dossier;
 
@@ -86,6 +101,15 @@ test.describe('a planned appointment', () => {
       await expectAccessible(page);
     });
   }
+
+  test('is planned again after an undo by keyboard', async ({ page }) => {
+    await page.getByRole('button', { name: 'No-show' }).press('Enter');
+    await expect(page.getByRole('button', { name: 'No-show', pressed: true })).toBeVisible();
+
+    for (const key of ['F6', 'Tab', 'Tab', 'Enter']) await page.keyboard.press(key);
+
+    await expect(page.getByRole('button', { name: 'No-show', pressed: false })).toBeFocused();
+  });
 
   test('is planned again after an undo', async ({ page, practice }) => {
     await page.getByRole('button', { name: 'No-show' }).click();

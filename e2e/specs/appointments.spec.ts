@@ -1,11 +1,7 @@
 import { expectAccessible } from '../support/accessibility';
 import { expect, test } from '../support/fixtures';
+import { chooseAction } from '../support/menu';
 import { getDate } from '../support/practice';
-
-async function chooseAction(page, name) {
-  await page.getByRole('button', { name: /^Actions for/ }).click();
-  await page.getByRole('menuitem', { name }).click();
-}
 
 async function listClientAppointments(clientApi, dossier) {
   return (await clientApi.get(`/dossiers/${dossier.id}/appointments`)).items;
@@ -39,6 +35,28 @@ test('a new appointment reaches the client at the Amsterdam time', async ({
     },
   ]);
   await expectAccessible(page);
+});
+
+test.describe('in an American browser', () => {
+  test.use({ locale: 'en-US' });
+
+  test('a date is read day first and a time in 24 hours', async ({
+    page,
+    practice,
+    openAsMidwife,
+  }) => {
+    const dossier = await practice.createDossier();
+    await openAsMidwife(`clients/${dossier.id}`);
+    await page.getByRole('button', { name: 'Add', exact: true }).click();
+
+    await page.getByLabel('Date', { exact: true }).pressSequentially('3/2/27');
+    await page.getByLabel('Time').pressSequentially('1420');
+    await page.getByRole('button', { name: 'Save' }).click();
+
+    await expect
+      .poll(() => practice.listAppointments(dossier))
+      .toMatchObject([{ startsAt: '2027-02-03T13:20:00Z' }]);
+  });
 });
 
 test('the next checkup keeps its weekday and time across a clock change', async ({
@@ -140,7 +158,7 @@ test.describe('an existing appointment', () => {
   });
 
   test('is deleted after a confirmation', async ({ page }) => {
-    await chooseAction(page, 'Delete');
+    await chooseAction(page, 'Checkup', 'Delete');
     await expectAccessible(page);
 
     await page.getByRole('alertdialog').getByRole('button', { name: 'Delete' }).click();

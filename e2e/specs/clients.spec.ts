@@ -48,9 +48,7 @@ for (const [filter, expectedNames] of [
     await practice.createDossier({ givenName: 'Ada', familyName: 'A', startDate: getDate(-200) });
     await practice.createDossier({ givenName: 'Bo', familyName: 'B', inviteChannel: 'email' });
     const archived = await practice.createDossier({ givenName: 'Cas', familyName: 'C' });
-    await (
-      await practice.getApi()
-    ).post(`/dossiers/${archived.id}/end-of-care`, { cancelAppointments: true });
+    await practice.endCare(archived);
     await openAsMidwife('clients?filter=all');
 
     await page.getByRole('radio', { name: filter }).click();
@@ -147,8 +145,8 @@ test.describe('new dossier', () => {
   });
 
   for (const [typedLabel, typedDate, filledLabel, expectedDate] of [
-    ['Start date', '2027-05-25', 'Due date', '2028-02-29'],
-    ['Due date', '2027-01-03', 'Start date', '2026-03-29'],
+    ['Start date', '25-5-27', 'Due date', '29-02-2028'],
+    ['Due date', '03012027', 'Start date', '29-03-2026'],
   ]) {
     test(`${typedLabel} fills in ${filledLabel}`, async ({ page }) => {
       await page.getByLabel(typedLabel).fill(typedDate);
@@ -162,7 +160,16 @@ test.describe('new dossier', () => {
 
     await page.getByLabel('Due date').fill('2028-03-04');
 
-    await expect(page.getByLabel('Start date')).toHaveValue('2027-05-25');
+    await expect(page.getByLabel('Start date')).toHaveValue('25-05-2027');
+  });
+
+  test('a date that does not exist is refused and kept as typed', async ({ page }) => {
+    await page.getByLabel('Due date').fill('12/31/2027');
+
+    await page.getByRole('button', { name: 'Create and invite' }).click();
+
+    await expect(page.getByLabel('Due date')).toHaveAccessibleDescription(/such as 28-02-2027/);
+    await expect(page.getByLabel('Due date')).toHaveValue('12/31/2027');
   });
 
   test('an error from the server appears at its field', async ({ page }) => {

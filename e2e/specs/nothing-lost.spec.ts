@@ -117,14 +117,32 @@ test.describe('a new appointment with unsaved input', () => {
     await expect(page.getByText('No appointments yet')).toBeVisible();
   });
 
-  test('makes the browser ask before the tab closes', async ({ page }) => {
+  async function expectCloseConfirmation(page) {
     const dialogEvent = page.waitForEvent('dialog');
-
     await page.close({ runBeforeUnload: true });
-
     const dialog = await dialogEvent;
     expect(dialog.type()).toBe('beforeunload');
     await dialog.dismiss();
+  }
+
+  test('makes the browser ask before the tab closes', ({ page }) => expectCloseConfirmation(page));
+
+  test('makes the browser ask while it is hidden behind the sign-in page', async ({ page }) => {
+    await page.clock.fastForward('30:10');
+    await expect(page.getByRole('heading', { name: 'Sign in' })).toBeVisible();
+
+    await expectCloseConfirmation(page);
+  });
+
+  test('is dropped for another account without a second question', async ({ page }) => {
+    const dialogTypes = [];
+    page.on('dialog', (dialog) => dialogTypes.push(dialog.type()));
+    await page.clock.fastForward('30:10');
+
+    await page.getByRole('button', { name: 'Discard it and use another account' }).click();
+
+    await expect(page).toHaveURL('/console/');
+    expect(dialogTypes).toEqual([]);
   });
 });
 

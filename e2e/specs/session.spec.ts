@@ -2,6 +2,7 @@ import { expectAccessible } from '../support/accessibility';
 import { expect, test } from '../support/fixtures';
 import { Practice } from '../support/practice';
 import { signIn, submitSignIn } from '../support/signIn';
+import { inviteStaff } from '../support/staff';
 
 test('staff land on the agenda of their practice', async ({ page, practice }) => {
   await signIn(page, practice.logins.midwife);
@@ -115,13 +116,9 @@ test('a midwife of two practices switches between them', async ({
 }) => {
   const { midwife } = practice.logins;
   const otherPractice = await Practice.create(publicApi, inbox, 'Praktijk Zuid');
-  await (
-    await otherPractice.getApi()
-  ).post('/member-invitations', { email: midwife.email, role: 'midwife' });
-  const token = await inbox.waitForMatch(midwife.email, /\/console\/join#(\S+)/);
-  await (
-    await publicApi.signIn(midwife, 'console')
-  ).post('/staff-invites/accept', { token, name: 'Fenna' });
+  const [, token] = (await inviteStaff(otherPractice, inbox, midwife.email)).split('#');
+  const midwifeApi = await publicApi.signIn(midwife, 'console');
+  await midwifeApi.post('/staff-invites/accept', { token, name: 'Fenna' });
   await practice.createDossier({ givenName: 'Amira' });
   await otherPractice.createDossier({ givenName: 'Zofia' });
   await signIn(page, midwife, practice.getUrl('clients'));
@@ -134,6 +131,20 @@ test('a midwife of two practices switches between them', async ({
   await expect(page.getByRole('link', { name: 'Zofia' })).toBeVisible();
   await expect(page.getByRole('link', { name: 'Amira' })).toBeHidden();
   await expectAccessible(page);
+});
+
+test('a midwife who opens an admin page lands on the agenda', async ({
+  page,
+  practice,
+  openAsMidwife,
+}) => {
+  await openAsMidwife('staff');
+
+  await expect(page).toHaveURL(practice.getUrl('agenda'));
+  await expect(page.getByRole('banner').getByRole('navigation').getByRole('link')).toHaveText([
+    'Agenda',
+    'Clients',
+  ]);
 });
 
 test('an unknown address offers the start page', async ({ page }) => {

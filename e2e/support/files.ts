@@ -22,12 +22,20 @@ export async function createImage(
   return createFile(name, await sharp(Buffer.from(svg)).toFormat(format).toBuffer());
 }
 
-export async function createPdf(page: Page, name: string): Promise<TestFile> {
+async function printPdf(page: Page): Promise<Buffer> {
   const sourcePage = await page.context().newPage();
-  await sourcePage.setContent(`<h1>${name}</h1>`);
+  await sourcePage.setContent('<h1>Test document</h1>');
   const content = await sourcePage.pdf();
   await sourcePage.close();
-  return createFile(name, content);
+  return content;
+}
+
+let pdfContent: Buffer | undefined;
+
+/** Returns a one-page PDF, which each worker prints once. */
+export async function createPdf(page: Page, name: string): Promise<TestFile> {
+  pdfContent ??= await printPdf(page);
+  return createFile(name, pdfContent);
 }
 
 /** Picks `files` with the drop zone's button in `scope`. */

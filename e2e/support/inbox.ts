@@ -1,10 +1,11 @@
 import { expect, type APIRequestContext } from '@playwright/test';
 
-export interface Message {
+interface Message {
   channel: 'email' | 'sms' | 'push';
   recipient: string;
   subject: string;
   text: string;
+  html: string | null;
 }
 
 /** The test server's stand-in for mail, SMS and push. */

@@ -1,10 +1,10 @@
-import { randomInt, randomUUID } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
 import { TOTP } from 'otpauth';
 import { expectAccessible } from '../../support/accessibility';
 import { SECOND_FACTOR_SERVER_URL } from '../../support/environment';
 import { receiveDownload } from '../../support/files';
 import { expect, test } from '../../support/fixtures';
-import { CLIENT_PASSWORD, createEmail, getDate } from '../../support/practice';
+import { CLIENT_PASSWORD, createEmail, createPhoneNumber, getDate } from '../../support/practice';
 import { enrollTotp, waitForSignInCode } from '../../support/secondFactor';
 import { submitSignIn } from '../../support/signIn';
 import { waitForJoinUrl } from '../../support/staff';
@@ -112,7 +112,7 @@ test.describe('an invited user', () => {
     const client = {
       email: createEmail(),
       password: CLIENT_PASSWORD,
-      phone: `+3161${randomInt(1_000_000, 9_999_999)}`,
+      phone: createPhoneNumber(),
     };
     const { email, password, phone } = client;
     await practiceApi.post('/dossiers', {

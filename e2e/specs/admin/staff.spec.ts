@@ -1,5 +1,6 @@
 import { expectAccessible } from '../../support/accessibility';
 import { expect, test } from '../../support/fixtures';
+import { chooseAction } from '../../support/menu';
 import { createEmail } from '../../support/practice';
 import { signIn } from '../../support/signIn';
 import { inviteStaff, waitForJoinUrl } from '../../support/staff';
@@ -7,11 +8,6 @@ import { inviteStaff, waitForJoinUrl } from '../../support/staff';
 test.beforeEach(async ({ page, practice }) => {
   await signIn(page, practice.logins.admin, practice.getUrl('staff'));
 });
-
-async function chooseAction(page, rowName, actionName) {
-  await page.getByRole('button', { name: `Actions for ${rowName}` }).click();
-  await page.getByRole('menuitem', { name: actionName }).click();
-}
 
 async function changeRole(page, memberName, roleName) {
   await chooseAction(page, memberName, 'Change role');

@@ -2,6 +2,7 @@ import { expectAccessible } from '../../support/accessibility';
 import { chooseFiles, createImage, createPdf, receiveDownload } from '../../support/files';
 import { expect, test } from '../../support/fixtures';
 import { addDocument } from '../../support/media';
+import { chooseAction } from '../../support/menu';
 import { signIn } from '../../support/signIn';
 
 let dossier;
@@ -71,6 +72,27 @@ test.describe('sharing a new pregnancy card', () => {
   });
 });
 
+test('a shared document that becomes a pregnancy card offers to unshare the old one', async ({
+  page,
+  practice,
+  openAsMidwife,
+}) => {
+  await addDocument(practice, dossier, pdf, {
+    title: 'Old card',
+    kind: 'pregnancy_card',
+    shared: true,
+  });
+  await addDocument(practice, dossier, pdf, { title: 'New card', shared: true });
+  await openAsMidwife(`clients/${dossier.id}/documents`);
+  await chooseAction(page, 'New card', 'Edit');
+  await page.getByRole('radio', { name: 'Pregnancy card' }).check();
+
+  await page.getByRole('button', { name: 'Save' }).click();
+  await page.getByRole('button', { name: 'Stop sharing' }).click();
+
+  await expect.poll(listClientTitles).toEqual(['New card']);
+});
+
 test.describe('a dossier with two documents', () => {
   let letterId;
 
@@ -80,11 +102,6 @@ test.describe('a dossier with two documents', () => {
     await openAsMidwife(`clients/${dossier.id}/documents`);
     await expect(page.getByRole('table')).toBeVisible();
   });
-
-  async function chooseLetterAction(page, name) {
-    await page.getByRole('button', { name: 'Actions for Letter' }).click();
-    await page.getByRole('menuitem', { name }).click();
-  }
 
   test('shares both at once', async ({ page }) => {
     await page.getByRole('checkbox', { name: 'Select all' }).check();
@@ -123,7 +140,7 @@ test.describe('a dossier with two documents', () => {
   });
 
   test('merges an edit with a change by a colleague', async ({ page, practice }) => {
-    await chooseLetterAction(page, 'Edit');
+    await chooseAction(page, 'Letter', 'Edit');
     await page.getByLabel('Title').fill('Referral');
     await expectAccessible(page);
     const changes = { version: 1, title: 'Letter', kind: 'pregnancy_card' };
@@ -138,7 +155,7 @@ test.describe('a dossier with two documents', () => {
   });
 
   test('deletes one after a confirmation', async ({ page }) => {
-    await chooseLetterAction(page, 'Delete');
+    await chooseAction(page, 'Letter', 'Delete');
     await expectAccessible(page);
 
     await page.getByRole('button', { name: 'Delete' }).click();

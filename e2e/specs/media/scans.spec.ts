@@ -8,6 +8,7 @@ import {
 } from '../../support/files';
 import { expect, test } from '../../support/fixtures';
 import { addScanStudy } from '../../support/media';
+import { chooseAction } from '../../support/menu';
 
 let dossier;
 let clientApi;
@@ -222,8 +223,7 @@ test.describe('a shared scan with three images', () => {
   });
 
   test('is edited', async ({ page }) => {
-    await page.getByRole('button', { name: /^Actions for/ }).click();
-    await page.getByRole('menuitem', { name: 'Edit' }).click();
+    await chooseAction(page, '20-week scan', 'Edit');
     await page.getByLabel('Kind of scan').selectOption('growth');
     await page.getByLabel('Note (visible to the client)').fill('Growing well');
     await expectAccessible(page);
@@ -234,8 +234,7 @@ test.describe('a shared scan with three images', () => {
   });
 
   test('is deleted after a confirmation', async ({ page }) => {
-    await page.getByRole('button', { name: /^Actions for/ }).click();
-    await page.getByRole('menuitem', { name: 'Delete' }).click();
+    await chooseAction(page, '20-week scan', 'Delete');
     await expectAccessible(page);
 
     await page.getByRole('button', { name: 'Delete' }).click();
