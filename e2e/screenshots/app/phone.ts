@@ -121,7 +121,10 @@ export class Phone {
       (messages, segment) => messages[segment],
       JSON.parse(readFileSync(file, 'utf8')),
     );
-    const source = message.replace(/[.?+()]/g, '\\$&').replace(/\{\{\w+\}\}/g, value);
+    const source = message
+      .replace(/\s/g, ' ')
+      .replace(/[.?+()]/g, '\\$&')
+      .replace(/\{\{\w+\}\}/g, value);
     return new RegExp(`^${source}(,|$)`);
   }
 }

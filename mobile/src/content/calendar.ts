@@ -3,7 +3,7 @@ import { FIRST_WEEK, LAST_WEEK } from '@kiem/common/pregnancy';
 
 import type { ComparisonKey } from './comparisons';
 
-export interface CalendarWeek {
+interface CalendarWeek {
   week: number;
   title: string;
   baby: string;

@@ -1,4 +1,4 @@
-export interface FetalLength {
+interface FetalLength {
   centimeters: number;
   /** Tables measure crown to rump through 13 completed weeks and crown to heel after that. */
   measure: 'crownToRump' | 'crownToHeel';

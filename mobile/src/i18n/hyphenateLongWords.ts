@@ -19,17 +19,19 @@ const HYPHENATOR_LOADERS: Partial<Record<Language, () => Hyphenator>> = {
 /** In an e-mail address, a host name or a code, a hyphen would read as part of the value. */
 const LITERAL_VALUE = /[@\d]|\.\w/;
 
+// In these languages a Latin word is Dutch: the name of a practice or the title of a document.
+const NON_LATIN_LANGUAGES: Language[] = ['ar', 'uk', 'zh'];
+const LATIN_WORD = /^[(]?[a-z]+[).,]*$/i;
+
 /** Adds soft hyphens to words longer than `maxWordLength`, which iOS would break at any letter. */
 export function hyphenateLongWords(
   text: string,
   language: Language,
   maxWordLength: number,
 ): string {
-  const loadHyphenator = HYPHENATOR_LOADERS[language];
-  if (!loadHyphenator) return text;
-  return text.replace(/\S+/g, (word) =>
-    word.length <= maxWordLength || LITERAL_VALUE.test(word)
-      ? word
-      : loadHyphenator().hyphenateSync(word),
-  );
+  return text.replace(/\S+/g, (word) => {
+    if (word.length <= maxWordLength || LITERAL_VALUE.test(word)) return word;
+    const isDutch = NON_LATIN_LANGUAGES.includes(language) && LATIN_WORD.test(word);
+    return HYPHENATOR_LOADERS[isDutch ? 'nl' : language]?.().hyphenateSync(word) ?? word;
+  });
 }

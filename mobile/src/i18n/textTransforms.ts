@@ -5,6 +5,10 @@ export function isolateLeftToRight(text: string): string {
   return `\u2066${text}\u2069`;
 }
 
+export function preventLineBreaks(text: string): string {
+  return text.replaceAll(' ', '\u00A0');
+}
+
 /** `textTransform` follows the phone's locale, not the app's, and would lose the dot on Turkish İ. */
 export function convertToUpperCase(text: string, language: Language): string {
   return (language === 'tr' ? text.replaceAll('i', 'İ') : text).toUpperCase();

@@ -4,7 +4,7 @@ import { formatDate } from './formatDate';
 import type { DateStyle } from './loadLocale';
 import { useLanguage } from './useLanguage';
 
-export type DateFormatter = (date: CalendarDate, style?: DateStyle) => string;
+type DateFormatter = (date: CalendarDate, style?: DateStyle) => string;
 
 /** For an instant, pass `getPracticeDate(instant)`; its time is `getPracticeClockTime(instant)`. */
 export function useDateFormatter(): DateFormatter {

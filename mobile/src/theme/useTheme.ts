@@ -3,7 +3,7 @@ import { createContext, use } from 'react';
 import { useColorScheme } from '../hooks/device/useColorScheme';
 import { PALETTES, type Colors } from './colors';
 
-export type ThemeVariant = keyof typeof PALETTES;
+type ThemeVariant = keyof typeof PALETTES;
 
 /** Selects the palette of a subtree: `<ThemeVariantContext value="extras">`. */
 export const ThemeVariantContext = createContext<ThemeVariant>('care');

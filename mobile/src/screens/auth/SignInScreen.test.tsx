@@ -91,6 +91,16 @@ describe('second step', () => {
     expect(await screen.findByRole('alert')).toHaveTextContent(/This code is not right/);
   });
 
+  it('clears a wrong code when a new one is sent', async () => {
+    await openSecondStep();
+    await fillField('6-digit code', '000000');
+    await screen.findByRole('alert');
+
+    await pressButton('Send a new code');
+
+    expect(await screen.findByDisplayValue('')).toHaveAccessibleName('6-digit code');
+  });
+
   it('sends the code by e-mail instead', async () => {
     await openSecondStep();
 

@@ -5,6 +5,7 @@ import { isScanKind } from '@kiem/common/scanKinds';
 import { addMinutes } from 'date-fns/addMinutes';
 import { useTranslation } from 'react-i18next';
 
+import { preventLineBreaks } from '../../../i18n/textTransforms';
 import { translateScanKind } from '../scans/translateScanKind';
 import { useRequiredDossier } from '../shared/useRequiredDossier';
 import { useToday } from '../shared/useToday';
@@ -31,7 +32,7 @@ export function useAppointmentTexts(appointment: Schema<'ClientAppointment'>) {
     if (status !== 'planned' || dayCount < 0 || dayCount > MAX_COUNTDOWN_DAYS) return null;
     if (dayCount === 0) return t('care.appointments.today');
     if (dayCount === 1) return t('care.appointments.tomorrow');
-    return t('care.appointments.inDays', { count: dayCount });
+    return preventLineBreaks(t('care.appointments.inDays', { count: dayCount }));
   }
 
   const timeRange = `${startTime} – ${getPracticeClockTime(addMinutes(startsAt, durationMin))}`;
@@ -43,7 +44,9 @@ export function useAppointmentTexts(appointment: Schema<'ClientAppointment'>) {
     date,
     startTime,
     timeRange,
-    timeSummary: dossier.archivedAt ? timeRange : `${timeRange} · ${countdown ?? week}`,
+    timeSummary: dossier.archivedAt
+      ? timeRange
+      : `${timeRange} · ${countdown ?? preventLineBreaks(week)}`,
     countdown,
     location: location ?? t('care.appointments.atPractice'),
     status: t(`care.appointments.statuses.${status}`),

@@ -1,6 +1,6 @@
 import type { Schema } from '@kiem/common/api';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Card } from '../../../components/surfaces/Card';
 import { Icon } from '../../../components/surfaces/Icon';
@@ -21,9 +21,12 @@ interface WeekCardProps {
 
 /** The longest week text that fits beside the picture in the display size. */
 const MAX_DISPLAY_LENGTH = 7;
+/** The screen width that the insets and the week text need; the picture gets the rest. */
+const RESERVED_WIDTH = 278;
 
 export function WeekCard({ dossier, onPress }: WeekCardProps) {
   const { t } = useTranslation();
+  const { width } = useWindowDimensions();
   const isCompact = useIsCompactLayout();
   const isNarrow = useIsNarrowLayout();
   const { trimester, elapsedDayCount, trimesterText, weekText, ageText, dueText, countdownText } =
@@ -52,7 +55,7 @@ export function WeekCard({ dossier, onPress }: WeekCardProps) {
         {!isCompact && (
           <Illustration
             source={ILLUSTRATIONS[`trimester${trimester}`]}
-            width={isNarrow ? 76 : 112}
+            width={isNarrow ? 76 : Math.min(width - RESERVED_WIDTH, 112)}
             style={styles.illustration}
           />
         )}

@@ -42,6 +42,16 @@ describe('week card', () => {
   });
 });
 
+test('the next appointment has a countdown when it is near', async () => {
+  const fixture = createClientFixture();
+  const startsAt = `${getDateFromToday(3)}T10:00:00Z`;
+  fixture.api.addAppointment(fixture.dossier, { startsAt });
+
+  await renderApp(fixture);
+
+  expect(await screen.findByText(/in 3 days$/)).toBeOnTheScreen();
+});
+
 test('an archived dossier shows no week, countdown or reminder', async () => {
   await renderHome({ archivedAt: getInstantFromNow(-1) });
 

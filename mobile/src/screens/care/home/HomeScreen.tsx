@@ -43,7 +43,7 @@ export function HomeScreen({ navigation }: CareScreenProps<'Home'>) {
   return (
     <>
       <Screen gap={10} isRefreshing={isRefreshing} onRefresh={refresh}>
-        <View style={styles.header}>
+        <View>
           <DossierSwitcher onEnterCode={() => navigation.navigate('AcceptInvite')} />
           <Heading variant="title" style={styles.greeting}>
             {t(`care.home.${isInCare ? getGreeting(hour) : 'hello'}`, { name: dossier.givenName })}
@@ -87,7 +87,6 @@ export function HomeScreen({ navigation }: CareScreenProps<'Home'>) {
 }
 
 const styles = StyleSheet.create({
-  header: { marginTop: -spacing.sm },
   // The switcher's touch target is taller than its text; the greeting moves into the spare part.
   greeting: { marginTop: -10, pointerEvents: 'none' },
 });

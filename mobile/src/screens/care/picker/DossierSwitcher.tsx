@@ -25,7 +25,12 @@ export function DossierSwitcher({ onEnterCode }: DossierSwitcherProps) {
   const { id: activeId, practice } = useRequiredDossier();
   const describeDossier = useDossierDescription();
   const [isOpen, setIsOpen] = useState(false);
-  const name = <Overline style={styles.name}>{practice.name}</Overline>;
+  // The name is Dutch: Overline's Turkish casing would give it a dotted İ.
+  const name = (
+    <Overline accessibilityLabel={practice.name} style={styles.name}>
+      {practice.name.toUpperCase()}
+    </Overline>
+  );
 
   if (dossiers.length < 2) return <View style={styles.row}>{name}</View>;
   return (

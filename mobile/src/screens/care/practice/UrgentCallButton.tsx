@@ -2,15 +2,13 @@ import type { Schema } from '@kiem/common/api';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../../components/controls/Button';
-import { isolateLeftToRight } from '../../../i18n/textTransforms';
+import { isolateLeftToRight, preventLineBreaks } from '../../../i18n/textTransforms';
 import { useContactActions } from './useContactActions';
 
 interface UrgentCallButtonProps {
   practice: Schema<'PracticeDetails'>;
   variant?: 'filled' | 'outlined';
 }
-
-const NO_BREAK_SPACE = '\u00A0';
 
 /** Calls the urgent number, or the office number when the practice has none. */
 export function UrgentCallButton({ practice, variant }: UrgentCallButtonProps) {
@@ -23,7 +21,7 @@ export function UrgentCallButton({ practice, variant }: UrgentCallButtonProps) {
       tone="danger"
       icon="call-outline"
       label={t('care.urgent.call', {
-        phone: isolateLeftToRight(phone.replaceAll(' ', NO_BREAK_SPACE)),
+        phone: isolateLeftToRight(preventLineBreaks(phone)),
       })}
       accessibilityLabel={t('care.urgent.call', { phone })}
       onPress={() => callNumber(practice.urgentPhone ?? practice.phone)}

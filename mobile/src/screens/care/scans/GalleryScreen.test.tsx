@@ -129,6 +129,16 @@ test('unsharing the study closes the gallery and its confirmation', async () => 
   expect(screen.queryByText('Share this photo?')).not.toBeOnTheScreen();
 });
 
+test('a photo that is not available offline cannot be shared', async () => {
+  const { phone } = await openGallery(3);
+  await act(() => phone.setOffline(true));
+
+  await pressButtons('Next photo', 'Next photo');
+
+  expect(await screen.findByText('Not available offline')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Share' })).toBeDisabled();
+});
+
 test('hiding the dossier closes the gallery', async () => {
   const { api, phone, study } = await openGallery(3);
 
