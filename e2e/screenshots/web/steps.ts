@@ -53,5 +53,6 @@ export async function captureConsole(page: Page, name: string): Promise<void> {
   if (!name.endsWith('loading'))
     await expect(page.locator(BUSY_SELECTOR).filter({ visible: true })).toHaveCount(0);
   const overlayCount = await page.locator('[role$=dialog], [role=menu]').count();
+  if (overlayCount === 0) await page.evaluate(() => window.scrollTo(0, 0));
   await capturePage(page, `console/${name}`, { fullPage: overlayCount === 0 });
 }

@@ -1,5 +1,5 @@
 import { getPracticeClockTime, getPracticeDate } from '@kiem/common/dates';
-import { Pencil, Trash2, Undo2 } from 'lucide-react';
+import { MessageSquareText, Pencil, Trash2, Undo2 } from 'lucide-react';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { deleteAppointment, type Appointment } from '@/api/appointments';
@@ -76,7 +76,6 @@ export function AppointmentRow({ appointment, selection, onEdit }: AppointmentRo
   const time = getPracticeClockTime(appointment.startsAt);
   const type = formatAppointmentType(appointment);
   const term = formatGestationalAge(dossier.dueDate, date);
-  const details = [appointment.location, appointment.note].filter(Boolean).join(' · ');
   const name = `${type}, ${day} ${time}`;
 
   return (
@@ -91,10 +90,15 @@ export function AppointmentRow({ appointment, selection, onEdit }: AppointmentRo
         <p className="text-muted">{time}</p>
       </Cell>
       <Cell className="w-1/4 max-w-0">
-        <p className="truncate">{type}</p>
-        <p title={details} className="truncate text-xs text-muted @max-xl:hidden">
-          {details}
+        <p className="flex items-center gap-1.5">
+          <span className="truncate">{type}</span>
+          {appointment.note && (
+            <span role="img" title={appointment.note} className="shrink-0 text-muted">
+              <MessageSquareText aria-hidden className="size-3.5" />
+            </span>
+          )}
         </p>
+        <p className="truncate text-xs text-muted @max-xl:hidden">{appointment.location}</p>
         <p className="text-muted @xl:hidden">{term}</p>
       </Cell>
       <Cell className="@max-xl:hidden">{term}</Cell>
