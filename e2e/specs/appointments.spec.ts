@@ -1,6 +1,6 @@
 import { expectAccessible } from '../support/accessibility';
 import { expect, test } from '../support/fixtures';
-import { chooseAction } from '../support/menu';
+import { chooseAction, confirmDialog } from '../support/controls';
 import { getDate } from '../support/practice';
 
 async function listClientAppointments(clientApi, dossier) {
@@ -161,7 +161,7 @@ test.describe('an existing appointment', () => {
     await chooseAction(page, 'Checkup', 'Delete');
     await expectAccessible(page);
 
-    await page.getByRole('alertdialog').getByRole('button', { name: 'Delete' }).click();
+    await confirmDialog(page, 'Delete');
 
     await expect(page.getByText('No appointments yet')).toBeVisible();
   });

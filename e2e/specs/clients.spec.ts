@@ -163,6 +163,15 @@ test.describe('new dossier', () => {
     await expect(page.getByLabel('Start date')).toHaveValue('25-05-2027');
   });
 
+  test('a date is chosen in the calendar', async ({ page }) => {
+    await page.getByRole('button', { name: 'Open calendar' }).last().click();
+
+    // Playwright cannot click in the browser's calendar, so this sets the value that it would.
+    await page.locator('[type=date]').last().fill('2027-03-05');
+
+    await expect(page.getByLabel('Due date')).toHaveValue('05-03-2027');
+  });
+
   test('a date that does not exist is refused and kept as typed', async ({ page }) => {
     await page.getByLabel('Due date').fill('12/31/2027');
 

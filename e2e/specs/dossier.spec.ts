@@ -1,4 +1,5 @@
 import { expectAccessible } from '../support/accessibility';
+import { confirmDialog } from '../support/controls';
 import { expect, test } from '../support/fixtures';
 import { createEmail, getDate } from '../support/practice';
 
@@ -89,7 +90,7 @@ test.describe('invite', () => {
     await page.getByRole('button', { name: 'Revoke' }).click();
     await expectAccessible(page);
 
-    await page.getByRole('alertdialog').getByRole('button', { name: 'Revoke' }).click();
+    await confirmDialog(page, 'Revoke');
 
     await expect(getCard(page, 'Invite')).toContainText('Revoked');
     expect(await getInviteStatus(request, code)).toBe(410);
@@ -129,23 +130,33 @@ test.describe('invite', () => {
 
     await expect(getCard(page, 'Invite')).toContainText('wrong date of birth five times');
   });
+});
 
-  test('an unlinked account loses access and the dossier can be invited again', async ({
-    page,
-    practice,
-    inbox,
-    openAsMidwife,
-  }) => {
-    const { dossier, login, clientApi } = await practice.createLinkedDossier();
-    await openAsMidwife(`clients/${dossier.id}`);
+test.describe('unlinking an account', () => {
+  let login;
+  let clientApi;
+
+  test.beforeEach(async ({ page, practice, openAsMidwife }) => {
+    const linkedDossier = await practice.createLinkedDossier();
+    ({ login, clientApi } = linkedDossier);
+    await openAsMidwife(`clients/${linkedDossier.dossier.id}`);
     await expect(getCard(page, 'Invite')).toContainText(`Linked account${login.email}`);
     await page.getByRole('button', { name: 'Unlink account' }).click();
+  });
+
+  test('ends its access', async ({ page }) => {
     await expectAccessible(page);
 
-    await page.getByRole('alertdialog').getByRole('button', { name: 'Unlink account' }).click();
+    await confirmDialog(page, 'Unlink account');
+
+    await expect.poll(() => clientApi.get('/dossiers')).toEqual([]);
+  });
+
+  test('allows a new invite', async ({ page, inbox }) => {
+    await confirmDialog(page, 'Unlink account');
+
     await page.getByRole('button', { name: /by e-mail/ }).click();
 
-    expect(await clientApi.get('/dossiers')).toEqual([]);
     await inbox.waitForInviteCode(login.email, 2);
   });
 });
@@ -161,7 +172,7 @@ test.describe('end of care', () => {
   });
 
   async function confirmEndOfCare(page) {
-    await page.getByRole('alertdialog').getByRole('button', { name: 'End care' }).click();
+    await confirmDialog(page, 'End care');
     await expect(getCard(page, 'Care')).toContainText('Care ended on');
   }
 

@@ -1,4 +1,5 @@
 import { expectAccessible } from '../../support/accessibility';
+import { confirmDialog } from '../../support/controls';
 import { expect, test } from '../../support/fixtures';
 import { signIn, submitSignIn } from '../../support/signIn';
 
@@ -46,7 +47,7 @@ test.describe('a client on the web', () => {
     await page.getByRole('button', { name: 'Delete my account' }).click();
     await expectAccessible(page);
 
-    await page.getByRole('alertdialog').getByRole('button', { name: 'Delete my account' }).click();
+    await confirmDialog(page, 'Delete my account');
     await expect(page.getByText('Your account has been deleted')).toBeVisible();
     await submitSignIn(page, login);
 

@@ -35,7 +35,7 @@ test.describe('the dossier export', () => {
     await page.getByRole('button', { name: 'Export dossier' }).click();
   });
 
-  test('is a ZIP with the unshared images, and is logged', async ({ page }) => {
+  test('is a ZIP with the unshared images', async ({ page }) => {
     await expectAccessible(page);
 
     const { name, buffer } = await receiveDownload(
@@ -44,6 +44,11 @@ test.describe('the dossier export', () => {
 
     expect(name).toBe(`Dossier Sanne de Vries ${getDate(0)}.zip`);
     expect(buffer.toString('latin1')).toMatch(/^PK.*\.jpg/s);
+  });
+
+  test('is logged', async ({ page }) => {
+    await receiveDownload(page.getByRole('button', { name: 'Download ZIP' }));
+
     await page.getByRole('link', { name: 'Access log' }).click();
     await expect(page.getByRole('row', { name: 'Exported' })).toContainText('Fenna Bakker');
   });

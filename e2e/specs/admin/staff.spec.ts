@@ -1,6 +1,6 @@
 import { expectAccessible } from '../../support/accessibility';
 import { expect, test } from '../../support/fixtures';
-import { chooseAction } from '../../support/menu';
+import { chooseAction } from '../../support/controls';
 import { createEmail } from '../../support/practice';
 import { signIn } from '../../support/signIn';
 import { inviteStaff, waitForJoinUrl } from '../../support/staff';

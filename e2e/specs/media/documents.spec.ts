@@ -2,7 +2,7 @@ import { expectAccessible } from '../../support/accessibility';
 import { chooseFiles, createImage, createPdf, receiveDownload } from '../../support/files';
 import { expect, test } from '../../support/fixtures';
 import { addDocument } from '../../support/media';
-import { chooseAction } from '../../support/menu';
+import { chooseAction, confirmDialog } from '../../support/controls';
 import { signIn } from '../../support/signIn';
 
 let dossier;
@@ -19,26 +19,30 @@ async function listClientTitles() {
   return items.map(({ title }) => title).sort();
 }
 
-test('uploaded PDFs start unshared, and an image is refused', async ({ page, openAsMidwife }) => {
+test('uploaded PDFs start unshared', async ({ page, openAsMidwife }) => {
   await openAsMidwife(`clients/${dossier.id}/documents`);
   await expect(page.getByText('No documents yet')).toBeVisible();
   await expectAccessible(page);
 
-  await chooseFiles(page.getByRole('main'), [
-    await createImage('scan.pdf'),
-    pdf,
-    { ...pdf, name: 'Направлення.pdf' },
-  ]);
+  await chooseFiles(page.getByRole('main'), [pdf, { ...pdf, name: 'Направлення.pdf' }]);
   await expect(page.getByRole('dialog', { name: 'Documents for Sanne de Vries' })).toContainText(
-    '2 of 3 added',
+    '2 of 2 added',
   );
-  await expect(page.getByRole('alert')).toContainText('This is not a PDF');
-  await expectAccessible(page);
   await page.getByRole('button', { name: 'Done' }).click();
 
   await expect(page.getByRole('row', { name: 'Uitslag bloedonderzoek' })).toContainText('1 page');
   await expect(page.getByRole('row', { name: 'Направлення' })).toBeVisible();
   expect(await listClientTitles()).toEqual([]);
+});
+
+test('an image is refused without losing the PDF beside it', async ({ page, openAsMidwife }) => {
+  await openAsMidwife(`clients/${dossier.id}/documents`);
+
+  await chooseFiles(page.getByRole('main'), [await createImage('scan.pdf'), pdf]);
+
+  await expect(page.getByRole('alert')).toContainText('This is not a PDF');
+  await expect(page.getByRole('dialog')).toContainText('1 of 2 added');
+  await expectAccessible(page);
 });
 
 test.describe('sharing a new pregnancy card', () => {
@@ -179,7 +183,7 @@ test('an admin purges a deleted document, which is logged', async ({ page, pract
 
   await page.getByRole('button', { name: 'Erase for good' }).click();
   await expectAccessible(page);
-  await page.getByRole('alertdialog').getByRole('button', { name: 'Erase for good' }).click();
+  await confirmDialog(page, 'Erase for good');
 
   await expect(page.getByText('No deleted items')).toBeVisible();
   await page.getByRole('button', { name: 'Close' }).click();

@@ -8,7 +8,7 @@ import {
 } from '../../support/files';
 import { expect, test } from '../../support/fixtures';
 import { addScanStudy } from '../../support/media';
-import { chooseAction } from '../../support/menu';
+import { chooseAction, confirmDialog } from '../../support/controls';
 
 let dossier;
 let clientApi;
@@ -126,7 +126,7 @@ test.describe('the upload dialog', () => {
     await page.keyboard.press('Escape');
     await expect(page.getByRole('alertdialog')).toContainText('Stop uploading?');
     await expectAccessible(page);
-    await page.getByRole('alertdialog').getByRole('button', { name: 'Stop uploading' }).click();
+    await confirmDialog(page, 'Stop uploading');
 
     await expect(page.getByRole('group', { name: /^20-week scan/ })).toContainText('0 images');
   });
@@ -179,7 +179,7 @@ test.describe('a shared scan with three images', () => {
     await expectAccessible(page);
     expect((await listClientStudies())[0].images).toHaveLength(3);
 
-    await page.getByRole('alertdialog').getByRole('button', { name: 'Add images' }).click();
+    await confirmDialog(page, 'Add images');
 
     await expect(getUploadDialog(page)).toContainText('1 of 1 added');
     expect((await listClientStudies())[0].images).toHaveLength(4);
@@ -217,7 +217,7 @@ test.describe('a shared scan with three images', () => {
     await page.getByRole('button', { name: 'Delete' }).click();
     await expectAccessible(page);
 
-    await page.getByRole('alertdialog').getByRole('button', { name: 'Delete' }).click();
+    await confirmDialog(page, 'Delete');
 
     await expect(page.getByRole('group')).toContainText('2 images');
   });

@@ -5,3 +5,7 @@ export async function chooseAction(page: Page, rowName: string, actionName: stri
   await page.getByRole('button', { name: `Actions for ${rowName}` }).click();
   await page.getByRole('menuitem', { name: actionName }).click();
 }
+
+export async function confirmDialog(page: Page, buttonName: string): Promise<void> {
+  await page.getByRole('alertdialog').getByRole('button', { name: buttonName }).click();
+}
