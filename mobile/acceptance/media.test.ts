@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import type { FakePhone } from '../dev/fakes/createFakePhone';
 import { pressButton } from '../dev/testing/interactions';
@@ -7,6 +7,11 @@ import { createLinkedDossier, launchSignedInApp } from './support/client';
 import { describeImage } from './support/files';
 
 const IMAGE_WIDTHS = [101, 102, 103];
+
+/** The share button is disabled until the photo has been downloaded. */
+async function pressWhenEnabled(name: string) {
+  await userEvent.press(await screen.findByRole('button', { name, disabled: false }));
+}
 
 async function waitForSharedFile(phone: FakePhone) {
   await waitFor(() => expect(phone.log.sharedFiles).toHaveLength(1));
@@ -21,7 +26,7 @@ test('acceptance 6: sharing image 2 of 3 asks first, then gives the share sheet 
   await pressButton(/^Dating scan/);
   await pressButton('Next photo');
 
-  await pressButton('Share');
+  await pressWhenEnabled('Share');
   expect(await screen.findByText(/This is medical data/)).toBeOnTheScreen();
   expect(phone.log.sharedFiles).toEqual([]);
   await pressButton('Share photo');
@@ -40,7 +45,7 @@ test('acceptance 6: in right-to-left layout, sharing image 1 of 3 shares the fir
   await pressButton(new RegExp(`^${arabic.home.scans}`));
   await pressButton(new RegExp(`^${arabic.scanKinds.dating}`));
 
-  await pressButton(arabic.scans.share);
+  await pressWhenEnabled(arabic.scans.share);
   await pressButton(arabic.scans.shareConfirm);
 
   const file = await waitForSharedFile(phone);
