@@ -9,7 +9,6 @@ import { useAppointments } from '../../../hooks/care/useAppointments';
 import { useSyncStatus } from '../../../hooks/care/useSyncStatus';
 import { useNow } from '../../../hooks/device/useNow';
 import type { CareScreenProps } from '../../../navigation/routes';
-import { spacing } from '../../../theme/metrics';
 import { CareEndedCard } from '../dossier/CareEndedCard';
 import { WeekCard } from '../dossier/WeekCard';
 import { DossierSwitcher } from '../picker/DossierSwitcher';
