@@ -28,7 +28,7 @@ export function createPhoneNumber(): string {
   return `+3161${randomInt(1_000_000, 9_999_999)}`;
 }
 
-/** A fresh practice. Its methods arrange data through the API. */
+/** A practice created for one test. Its methods arrange data through the API. */
 export class Practice {
   private adminApi?: Promise<ApiClient>;
 

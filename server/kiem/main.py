@@ -51,7 +51,7 @@ def create_production_app() -> FastAPI:
     run_job = create_job_runner(
         lambda: Resources(settings, create_production_gateways(settings), Database(settings))
     )
-    # Without Redis no worker gets a task, and a client would wait in vain for her sign-in code.
+    # Without Redis no worker gets a task, so this process delivers the outbox instead.
     gateways = create_production_gateways(settings, lambda: run_job(deliver_due_messages))
     app = create_app(settings, gateways)
     # Last, so that a configuration error is still printed with its message.

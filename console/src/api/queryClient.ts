@@ -33,7 +33,7 @@ export function fetchLatest<Data>(query: ReturnType<typeof createApiQuery<Data>>
   return queryClient.query({ ...query, staleTime: 0 });
 }
 
-/** Returns the item with `id` from a fresh fetch of `query`. Throws `not_found` if it was deleted. */
+/** Returns the item with `id` after refetching `query`. Throws `not_found` if it was deleted. */
 export async function fetchLatestItem<Item extends { id: string }>(
   query: ReturnType<typeof createApiQuery<Item[]>>,
   id: string,

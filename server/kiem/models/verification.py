@@ -82,7 +82,7 @@ class ContactVerification(Base):
 class KnownNetwork(Base):
     """A network from which the user signed in or reset the password.
 
-    The account-wide sign-in limit does not apply to it, so a stranger cannot lock the user out.
+    The account-wide sign-in limit does not apply to it, so an attacker cannot lock the user out.
     """
 
     __tablename__ = "known_networks"

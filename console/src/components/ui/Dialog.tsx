@@ -16,7 +16,7 @@ export interface DialogProps {
   children: ReactNode;
 }
 
-/** Open for as long as it is mounted, so each opening starts with fresh state. */
+/** Open for as long as it is mounted, so each opening starts from the initial state. */
 export function Dialog({
   title,
   description,

@@ -16,7 +16,7 @@ function toDownloadError(error: unknown): DownloadError {
   return new DownloadError(status ? Number(status) : null);
 }
 
-/** Downloads to `file`, and gives up when no data arrives for DOWNLOAD_IDLE_TIMEOUT_MS. */
+/** Downloads to `file`, and aborts when no data arrives for DOWNLOAD_IDLE_TIMEOUT_MS. */
 async function downloadTo(file: File, { url, headers, signal }: DownloadRequest): Promise<void> {
   const idleController = new AbortController();
   let idleTimer: ReturnType<typeof setTimeout> | undefined;

@@ -30,7 +30,7 @@ function listSharedKeys({ contents }: CareState): string[] {
   ]);
 }
 
-/** Returns an id for each thing that an export can contain. */
+/** Returns an id for each item and file that an export can contain. */
 function listSharedIds(state: CareState): string[] {
   const itemIds = Object.values(state.contents).flatMap(({ appointments, scans }) =>
     [...appointments.items, ...scans.items].map(({ id }) => id),

@@ -68,7 +68,7 @@ async def revoke_invitation(context: Context, staff: Staff, dossier: Dossier) ->
 
 
 async def revoke_misaddressed_invitation(context: Context, staff: Staff, dossier: Dossier) -> None:
-    """A code that went to an address which staff then corrected may be in a stranger's hands."""
+    """Revoke a code that was sent to an address which staff have since corrected."""
     invitation = await _find_pending_invitation(context, dossier)
     if invitation and invitation.target != _get_invitation_target(dossier, invitation.channel):
         await revoke_invitation(context, staff, dossier)

@@ -15,7 +15,7 @@ interface GalleryMessageProps {
   children?: ReactNode;
 }
 
-/** Takes the place of a photo that cannot be shown. */
+/** Replaces a photo that cannot be shown. */
 export function GalleryMessage({ icon, title, message, children }: GalleryMessageProps) {
   useAnnouncement(title);
   return (

@@ -32,7 +32,7 @@ MIN_RESPONSE_SECONDS = 0.25
 
 
 async def request_password_reset(context: Context, email: str) -> None:
-    """Earlier links stay valid, so a stranger's requests cannot invalidate the user's own."""
+    """Earlier links stay valid, so an attacker's requests cannot invalidate the user's own."""
     await enforce_network_limit(context, rate_limits.RESETS_BY_NETWORK)
     await enforce_rate_limit(context, rate_limits.RESET_MAILS_BY_ACCOUNT, email)
     deadline = time.monotonic() + MIN_RESPONSE_SECONDS
@@ -62,7 +62,7 @@ async def reset_password(context: Context, request: ResetPasswordRequest) -> Non
         await _refuse_token(context)
     await replace_password(context, user, password_hash)
     await record_account_activity(context, user, AuditAction.UPDATE, "password_reset")
-    # Restores sign-in for a user whose rate limits were exhausted, by herself or by a stranger.
+    # Restores sign-in for a user whose rate limits were exhausted, by herself or an attacker.
     await remember_network(context, user.id)
     await clear_login_limit(context, user.email)
 
