@@ -163,6 +163,19 @@ test.describe('new dossier', () => {
     await expect(page.getByLabel('Start date')).toHaveValue('25-05-2027');
   });
 
+  for (const [typedLabel, dayCount] of [
+    ['Start date', 7],
+    ['Due date', 287],
+  ] as const) {
+    test(`${typedLabel} ${dayCount} days ahead is refused as a future start`, async ({ page }) => {
+      await page.getByLabel(typedLabel).fill(getDate(dayCount));
+
+      await page.getByRole('button', { name: 'Create and invite' }).click();
+
+      await expect(page.getByLabel('Start date')).toHaveAccessibleDescription(/in the future/);
+    });
+  }
+
   test('a date is chosen in the calendar', async ({ page }) => {
     await page.getByRole('button', { name: 'Open calendar' }).last().click();
 

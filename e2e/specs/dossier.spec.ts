@@ -47,6 +47,19 @@ test.describe('details', () => {
   });
 });
 
+test('aligning is not offered when it gives a start date in the future', async ({
+  page,
+  practice,
+  openAsMidwife,
+}) => {
+  const dossier = await practice.createDossier({ startDate: getDate(-7), dueDate: getDate(290) });
+
+  await openAsMidwife(`clients/${dossier.id}`);
+
+  await expect(getCard(page, 'Details')).toContainText('Start date');
+  await expect(page.getByRole('button', { name: 'Align start date' })).toBeHidden();
+});
+
 test('a hidden dossier disappears for the client', async ({ page, practice, openAsMidwife }) => {
   const { dossier, clientApi } = await practice.createLinkedDossier();
   await openAsMidwife(`clients/${dossier.id}`);

@@ -21,7 +21,7 @@ def dossier_body():
         "familyName": "Yılmaz",
         "email": "elif@example.org",
         "language": "tr",
-        "startDate": "2026-10-25",
+        "startDate": "2024-10-25",
     }
 
 

@@ -1,10 +1,14 @@
 import asyncio
+from datetime import date
 
 import pytest
+import time_machine
 from sqlalchemy import select
 from sqlalchemy.exc import IntegrityError
 
+from kiem.clock import get_now, get_start_of_day
 from kiem.models.dossier import Dossier
+from kiem.models.user import SessionAudience
 
 
 @pytest.fixture
@@ -17,6 +21,23 @@ def create_dossier(staff_api, scenario, dossier_body):
     return create
 
 
+@pytest.fixture
+def create_dossier_on(create_dossier, staff_api, factory, scenario):
+    """Create a dossier with the clock fixed at the start of `today`, with a token of that day."""
+
+    async def post_dossier_on(today, **changes):
+        # Session timeouts use PostgreSQL's clock, which time_machine does not change.
+        session_times = {"created_at": get_now(), "last_used_at": get_now()}
+        with time_machine.travel(get_start_of_day(date.fromisoformat(today)).timestamp()):
+            headers = await factory.create_headers(
+                scenario.midwife.user_id, SessionAudience.CONSOLE, **session_times
+            )
+            staff_api.headers.update(headers)
+            return await create_dossier(**changes)
+
+    return post_dossier_on
+
+
 @pytest.mark.parametrize(
     ("start_date", "due_date"),
     [
@@ -26,20 +47,32 @@ def create_dossier(staff_api, scenario, dossier_body):
         ("2026-10-25", "2027-08-01"),
     ],
 )
-async def test_due_date_defaults_to_280_days_after_start(create_dossier, start_date, due_date):
-    response = await create_dossier(startDate=start_date)
+async def test_due_date_defaults_to_280_days_after_start(create_dossier_on, start_date, due_date):
+    response = await create_dossier_on(start_date, startDate=start_date)
 
     assert response.json()["dueDate"] == due_date
 
 
-@pytest.mark.parametrize("due_date", ["2027-07-02", "2027-08-31"])
+async def test_start_date_of_tomorrow_is_refused(create_dossier_on):
+    response = await create_dossier_on("2027-05-24", startDate="2027-05-25")
+
+    assert response.json()["fields"] == {"startDate": "out_of_range"}
+
+
+async def test_edit_refuses_a_start_date_in_the_future(edit_dossier):
+    response = await edit_dossier(startDate="2098-01-01", dueDate="2098-10-08")
+
+    assert response.json()["fields"] == {"startDate": "out_of_range"}
+
+
+@pytest.mark.parametrize("due_date", ["2025-07-02", "2025-08-31"])
 async def test_due_date_may_be_adjusted_by_30_days(create_dossier, due_date):
     response = await create_dossier(dueDate=due_date)
 
     assert response.json()["dueDate"] == due_date
 
 
-@pytest.mark.parametrize("due_date", ["2027-07-01", "2027-09-01", "2026-10-24"])
+@pytest.mark.parametrize("due_date", ["2025-07-01", "2025-09-01", "2024-10-24"])
 async def test_due_date_beyond_30_days_is_refused(create_dossier, due_date):
     response = await create_dossier(dueDate=due_date)
 

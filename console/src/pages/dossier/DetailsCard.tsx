@@ -10,12 +10,14 @@ import { Alert } from '@/components/ui/Alert';
 import { Button, IconButton } from '@/components/ui/Button';
 import { showToast } from '@/components/ui/toastManager';
 import { formatDate } from '@/formatting/dates';
+import { useToday } from '@/hooks/useToday';
 import type { DossierContext } from './dossierContext';
 import { getDossierFields } from './form/dossierSchema';
 import { EditDossierDialog } from './form/EditDossierDialog';
 
 function AlignStartDateOffer({ dossier, dossierKey }: DossierContext) {
   const { t } = useTranslation('dossier');
+  const today = useToday();
   const adjustmentDays = getDueDateAdjustment(dossier.startDate, dossier.dueDate);
   const startDate = calculateStartDate(dossier.dueDate);
   const alignment = useAction(
@@ -28,7 +30,7 @@ function AlignStartDateOffer({ dossier, dossierKey }: DossierContext) {
     () => showToast(t('details.aligned')),
   );
 
-  if (adjustmentDays === 0) return null;
+  if (adjustmentDays === 0 || startDate > today) return null;
   return (
     <div className="mt-3 text-xs">
       <Alert

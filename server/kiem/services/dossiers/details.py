@@ -80,6 +80,8 @@ def _validate_fields(fields: DossierFields, due_date: date) -> None:
         raise FieldError("email", FieldErrorCode.REQUIRED)
     if fields.date_of_birth is not None and fields.date_of_birth >= get_today():
         raise FieldError("dateOfBirth", FieldErrorCode.OUT_OF_RANGE)
+    if fields.start_date > get_today():
+        raise FieldError("startDate", FieldErrorCode.OUT_OF_RANGE)
     adjustment_days = (due_date - fields.start_date).days - PREGNANCY_LENGTH_DAYS
     if abs(adjustment_days) > MAX_DUE_DATE_ADJUSTMENT_DAYS:
         raise FieldError("dueDate", FieldErrorCode.DUE_DATE_OUT_OF_RANGE)

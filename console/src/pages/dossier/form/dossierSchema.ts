@@ -1,3 +1,4 @@
+import { getPracticeDate } from '@kiem/common/dates';
 import { LANGUAGES } from '@kiem/common/languages';
 import { getDueDateAdjustment, MAX_DUE_DATE_ADJUSTMENT_DAYS } from '@kiem/common/pregnancy';
 import * as z from 'zod/mini';
@@ -10,6 +11,10 @@ import {
   requiredText,
 } from '@/components/form/fieldSchemas';
 import { isCalendarDate } from '@/formatting/dateInput';
+
+function isNotInFuture(date: string): boolean {
+  return !isCalendarDate(date) || date <= getPracticeDate(Date.now());
+}
 
 function isDueDateInRange({ startDate, dueDate }: { startDate: string; dueDate: string }): boolean {
   if (!isCalendarDate(startDate) || !isCalendarDate(dueDate)) return true;
@@ -26,7 +31,7 @@ export const dossierSchema = z
     language: z.enum(LANGUAGES),
     email: optionalEmail,
     phone: optionalText,
-    startDate: requiredDate,
+    startDate: requiredDate.check(z.refine(isNotInFuture, 'start_date_in_future')),
     dueDate: requiredDate,
     label: z.string().check(z.trim()),
     inviteChannel: z.enum(['email', 'sms', 'none']),
