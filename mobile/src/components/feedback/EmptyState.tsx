@@ -10,7 +10,7 @@ import { Heading } from '../text/Heading';
 interface EmptyStateProps {
   illustration: IllustrationSource;
   title: string;
-  message: string;
+  message?: string;
   /** Buttons for the next step. */
   children?: ReactNode;
 }
@@ -22,9 +22,11 @@ export function EmptyState({ illustration, title, message, children }: EmptyStat
       <Heading align="center" style={styles.text}>
         {title}
       </Heading>
-      <AppText color="textSecondary" align="center" style={styles.text}>
-        {message}
-      </AppText>
+      {message ? (
+        <AppText color="textSecondary" align="center" style={styles.text}>
+          {message}
+        </AppText>
+      ) : null}
       {children ? <View style={styles.actions}>{children}</View> : null}
     </View>
   );

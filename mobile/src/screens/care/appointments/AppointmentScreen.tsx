@@ -51,7 +51,7 @@ function AppointmentDetails({ appointment, isUpcoming, onBack }: AppointmentDeta
   const { t } = useTranslation();
   const language = useLanguage();
   const formatDate = useDateFormatter();
-  const { practice } = useRequiredDossier();
+  const { practice, archivedAt } = useRequiredDossier();
   const { showToast } = useOverlays();
   const { addToCalendar } = useExternalApps();
   const { callNumber } = useContactActions();
@@ -73,7 +73,7 @@ function AppointmentDetails({ appointment, isUpcoming, onBack }: AppointmentDeta
   return (
     <Screen overline={t('care.appointments.detailOverline')} title={title} onBack={onBack}>
       <SyncBanner />
-      {appointment.status === 'cancelled' && (
+      {appointment.status === 'cancelled' && !archivedAt && (
         <Banner tone="danger" message={t('care.appointments.cancelledMessage')} />
       )}
       {isUpcoming && previousStartsAt ? (

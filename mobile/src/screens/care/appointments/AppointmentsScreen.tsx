@@ -28,12 +28,13 @@ export function AppointmentsScreen({ navigation }: CareScreenProps<'Appointments
   const { t } = useTranslation();
   const language = useLanguage();
   const formatDate = useDateFormatter();
-  const { practice } = useRequiredDossier();
+  const { practice, archivedAt } = useRequiredDossier();
   const { newIds, markSeen } = useNewItems();
   const { callNumber } = useContactActions();
   const [period, setPeriod] = useState<(typeof PERIODS)[number]>('upcoming');
   const appointments = useAppointments()[period];
   const isUpcoming = period === 'upcoming';
+  const emptyKey = isUpcoming ? 'emptyUpcoming' : 'emptyPast';
   const callButtonProps = {
     label: t('care.appointments.callPractice'),
     onPress: () => callNumber(practice.phone),
@@ -93,8 +94,8 @@ export function AppointmentsScreen({ navigation }: CareScreenProps<'Appointments
       emptyState={
         <EmptyState
           illustration={ILLUSTRATIONS.emptyAppointments}
-          title={t(`care.appointments.empty${isUpcoming ? 'Upcoming' : 'Past'}Title`)}
-          message={t(`care.appointments.empty${isUpcoming ? 'Upcoming' : 'Past'}Message`)}
+          title={t(`care.appointments.${emptyKey}Title`)}
+          message={archivedAt ? undefined : t(`care.appointments.${emptyKey}Message`)}
         >
           {isUpcoming && <Button variant="outlined" icon="call-outline" {...callButtonProps} />}
         </EmptyState>

@@ -9,11 +9,13 @@ import type { CareScreenProps } from '../../../navigation/routes';
 import { ILLUSTRATIONS } from '../../../theme/illustrations';
 import { CheckAgainButton } from '../shared/CheckAgainButton';
 import { SyncedListScreen } from '../shared/SyncedListScreen';
+import { useRequiredDossier } from '../shared/useRequiredDossier';
 import { DocumentCard } from './DocumentCard';
 
 export function DocumentsScreen({ navigation }: CareScreenProps<'Documents'>) {
   const { t } = useTranslation();
   const documents = useDocuments();
+  const { archivedAt } = useRequiredDossier();
   const { newIds } = useNewItems();
   return (
     <SyncedListScreen
@@ -38,8 +40,10 @@ export function DocumentsScreen({ navigation }: CareScreenProps<'Documents'>) {
       emptyState={
         <EmptyState
           illustration={ILLUSTRATIONS.emptyDocuments}
-          title={t('care.documents.emptyTitle')}
-          message={t('care.documents.emptyMessage')}
+          title={
+            archivedAt ? t('care.home.documentCount', { count: 0 }) : t('care.documents.emptyTitle')
+          }
+          message={archivedAt ? undefined : t('care.documents.emptyMessage')}
         >
           <CheckAgainButton />
         </EmptyState>

@@ -88,7 +88,7 @@ export function DossierScreen({ navigation }: CareScreenProps<'Dossier'>) {
           icon="add"
           tone="accent"
           title={t('care.picker.enterCode')}
-          description={t('care.dossier.addSummary')}
+          description={archivedAt ? undefined : t('care.dossier.addSummary')}
           onPress={() => navigation.navigate('AcceptInvite')}
         />
       </ListGroup>

@@ -10,6 +10,7 @@ import { useNewItems } from '../../../hooks/care/useNewItems';
 import { useScanStudies } from '../../../hooks/care/useScanStudies';
 import { spacing } from '../../../theme/metrics';
 import { useIsCompactLayout } from '../../../theme/useIsCompactLayout';
+import { useRequiredDossier } from '../shared/useRequiredDossier';
 import { HomeTile } from './HomeTile';
 
 interface HomeTilesProps {
@@ -18,6 +19,7 @@ interface HomeTilesProps {
 
 export function HomeTiles({ onOpen }: HomeTilesProps) {
   const { t } = useTranslation();
+  const { archivedAt } = useRequiredDossier();
   const { newIds } = useNewItems();
   const upcomingCount = useAppointments().upcoming.length;
   const documentCount = useDocuments().length;
@@ -42,7 +44,7 @@ export function HomeTiles({ onOpen }: HomeTilesProps) {
         tone="accent"
         title={t('care.home.scans')}
         summary={
-          photoCount > 0
+          photoCount > 0 || archivedAt
             ? t('care.scans.photoCount', { count: photoCount })
             : t('care.scans.noPhotos')
         }
@@ -54,7 +56,7 @@ export function HomeTiles({ onOpen }: HomeTilesProps) {
         tone="success"
         title={t('care.home.documents')}
         summary={
-          documentCount > 0
+          documentCount > 0 || archivedAt
             ? t('care.home.documentCount', { count: documentCount })
             : t('care.home.nothingYet')
         }

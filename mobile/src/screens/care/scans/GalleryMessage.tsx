@@ -11,7 +11,7 @@ import { spacing } from '../../../theme/metrics';
 interface GalleryMessageProps {
   icon: IconName;
   title: string;
-  message: string;
+  message?: string;
   children?: ReactNode;
 }
 
@@ -22,9 +22,11 @@ export function GalleryMessage({ icon, title, message, children }: GalleryMessag
     <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
       <IconSquare icon={icon} tone="neutral" size={56} />
       <Heading align="center">{title}</Heading>
-      <AppText color="textSecondary" align="center" style={styles.message}>
-        {message}
-      </AppText>
+      {message ? (
+        <AppText color="textSecondary" align="center" style={styles.message}>
+          {message}
+        </AppText>
+      ) : null}
       {children}
     </ScrollView>
   );

@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '../../../components/controls/IconButton';
 import { useAnnouncement } from '../../../components/feedback/useAnnouncement';
+import { useActiveDossier } from '../../../hooks/care/useActiveDossier';
 import { useIsMediaCached } from '../../../hooks/care/useIsMediaCached';
 import { useMediaExport } from '../../../hooks/care/useMediaExport';
 import { useScanStudies } from '../../../hooks/care/useScanStudies';
@@ -32,6 +33,7 @@ interface GalleryProps {
 
 function Gallery({ study, onClose }: GalleryProps) {
   const { t } = useTranslation();
+  const archivedAt = useActiveDossier()?.archivedAt;
   const { shareFile } = useMediaExport();
   // Ids, not indexes: a sync that removes an image must not change which one is shown or shared.
   const [currentImageId, setCurrentImageId] = useState(study.images[0]?.id);
@@ -75,8 +77,8 @@ function Gallery({ study, onClose }: GalleryProps) {
         ) : (
           <GalleryMessage
             icon="images-outline"
-            title={t('care.scans.noPhotos')}
-            message={t('care.scans.emptyMessage')}
+            title={archivedAt ? t('care.scans.photoCount', { count: 0 }) : t('care.scans.noPhotos')}
+            message={archivedAt ? undefined : t('care.scans.emptyMessage')}
           />
         )}
         <GalleryFooter study={study} index={index} onIndexChange={showImage} />

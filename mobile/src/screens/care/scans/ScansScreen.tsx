@@ -7,11 +7,13 @@ import type { CareScreenProps } from '../../../navigation/routes';
 import { ILLUSTRATIONS } from '../../../theme/illustrations';
 import { CheckAgainButton } from '../shared/CheckAgainButton';
 import { SyncedListScreen } from '../shared/SyncedListScreen';
+import { useRequiredDossier } from '../shared/useRequiredDossier';
 import { StudyCard, StudyCardSkeleton } from './StudyCard';
 
 export function ScansScreen({ navigation }: CareScreenProps<'Scans'>) {
   const { t } = useTranslation();
   const studies = useScanStudies();
+  const { archivedAt } = useRequiredDossier();
   const { newIds } = useNewItems();
   return (
     <SyncedListScreen
@@ -37,8 +39,8 @@ export function ScansScreen({ navigation }: CareScreenProps<'Scans'>) {
       emptyState={
         <EmptyState
           illustration={ILLUSTRATIONS.emptyScans}
-          title={t('care.scans.emptyTitle')}
-          message={t('care.scans.emptyMessage')}
+          title={archivedAt ? t('care.scans.photoCount', { count: 0 }) : t('care.scans.emptyTitle')}
+          message={archivedAt ? undefined : t('care.scans.emptyMessage')}
         >
           <CheckAgainButton />
         </EmptyState>

@@ -11,6 +11,7 @@ import { useDateFormatter } from '../../../i18n/useDateFormatter';
 import { spacing } from '../../../theme/metrics';
 import { ItemRow } from '../shared/ItemRow';
 import { ItemTitle } from '../shared/ItemTitle';
+import { useRequiredDossier } from '../shared/useRequiredDossier';
 import { Thumbnail } from './Thumbnail';
 import { translateScanKind } from './translateScanKind';
 
@@ -25,11 +26,13 @@ const MOSAIC_HEIGHT = 176;
 export function StudyCard({ study, isNew, onPress }: StudyCardProps) {
   const { t } = useTranslation();
   const formatDate = useDateFormatter();
+  const { archivedAt } = useRequiredDossier();
   const [coverImage, ...sideImages] = study.images.slice(0, 3);
   const title = translateScanKind(t, study.kind);
-  const photoText = coverImage
-    ? t('care.scans.photoCount', { count: study.images.length })
-    : t('care.scans.noPhotos');
+  const photoText =
+    coverImage || archivedAt
+      ? t('care.scans.photoCount', { count: study.images.length })
+      : t('care.scans.noPhotos');
   const summary = `${formatDate(study.date)} · ${photoText}`;
 
   return (
