@@ -1,6 +1,7 @@
 import { LANGUAGES, type Language } from '@kiem/common/languages';
 import i18next from 'i18next';
 
+import permissionTexts from '../../permission-texts.json';
 import { activateLanguage } from '.';
 import { loadLocale } from './loadLocale';
 
@@ -57,6 +58,22 @@ describe.each(LANGUAGES)('%s', (language) => {
 
     expect(changedMessages).toEqual([]);
   });
+});
+
+test('each language has both permission texts', () => {
+  // The keys are the phone's locales, in which Chinese has a script subtag.
+  const entries = Object.entries(permissionTexts).map(([locale, texts]) => [
+    locale.split('-')[0],
+    texts,
+  ]);
+  const expectedTexts = {
+    faceId: expect.stringContaining('Kiem'),
+    calendar: expect.stringContaining('Kiem'),
+  };
+
+  expect(Object.fromEntries(entries)).toEqual(
+    Object.fromEntries(LANGUAGES.map((language) => [language, expectedTexts])),
+  );
 });
 
 test('activateLanguage loads no other language', async () => {

@@ -37,6 +37,19 @@ async def test_invite_mails_a_code_without_look_alikes(invite, dossier, deliver_
     assert re.fullmatch(r"[2-9A-HJKMNP-Z]{8}", get_code(inbox.find_messages(dossier.email)[0]))
 
 
+async def test_invite_is_mailed_in_the_language_of_the_dossier(
+    invite, factory, dossier, deliver_messages, inbox
+):
+    await factory.update(dossier, language="tr")
+
+    await invite()
+    await deliver_messages()
+
+    [message] = inbox.find_messages(dossier.email)
+    assert message.subject.endswith("sizi Kiem’e davet ediyor")
+    assert "/invite?lang=tr#" in message.text
+
+
 async def test_staff_never_see_the_code(invite, dossier, deliver_messages, inbox):
     response = await invite()
     await deliver_messages()

@@ -66,6 +66,14 @@ test.each([
   },
 );
 
+test('"Call the practice" on an appointment dials the office number', async () => {
+  const { phone } = await openAppointment();
+
+  await pressButtons('Call the practice');
+
+  expect(phone.log.openedUrls).toEqual(['tel:+31301234567']);
+});
+
 test('an appointment that is unshared while open leaves the screen', async () => {
   const { api, phone, appointment } = await openAppointment({ note: 'Bring your ID' });
   expect(screen.getByText('Bring your ID')).toBeOnTheScreen();

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { createMemoryApi } from '../../../../dev/memoryApi/createMemoryApi';
 import { buildPractice, getInstantFromNow } from '../../../../dev/memoryApi/factories';
-import { createClientFixture, renderApp } from '../../../../dev/testing/renderApp';
+import { createClientFixture, launchApp, renderApp } from '../../../../dev/testing/renderApp';
 import { pressButtons } from '../../../../dev/testing/interactions';
 
 async function openUrgentHelp(dossierFields: object = {}) {
@@ -45,6 +45,19 @@ describe('urgent help', () => {
     await pressButtons(name);
 
     expect(phone.log.openedUrls).toEqual([expectedUrl]);
+  });
+
+  test('dials the urgent number after a launch while offline', async () => {
+    const { phone } = await renderApp(createClientFixture());
+    await screen.findByRole('button', { name: /^Appointments/ });
+    await screen.unmount();
+    phone.setOffline(true);
+    await launchApp(phone);
+    await screen.findByText(/^Offline/);
+
+    await pressButtons('Urgent? Call your midwife', 'Call 06 12345678');
+
+    expect(phone.log.openedUrls).toEqual(['tel:+31612345678']);
   });
 
   test('without an urgent number, offers the office number and no day and night', async () => {

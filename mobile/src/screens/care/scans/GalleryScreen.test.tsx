@@ -1,6 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { t } from 'i18next';
 import { createGestureController } from 'react-native-gesture-handler/jest-utils';
+import { getAnimatedStyle } from 'react-native-reanimated';
 
 import { buildScanImages } from '../../../../dev/memoryApi/factories';
 import { createClientFixture, renderApp } from '../../../../dev/testing/renderApp';
@@ -68,6 +69,20 @@ test('a drag on a zoomed photo does not change the page', async () => {
   await swipe(-300);
 
   expect(screen.getByText('1 of 3')).toBeOnTheScreen();
+});
+
+test('a double tap zooms the photo', async () => {
+  await openGallery(3);
+
+  await act(async () => {
+    const doubleTap = createGestureController('gallery-double-tap');
+    doubleTap.begin();
+    doubleTap.activate({ x: 100, y: 100 });
+    doubleTap.end();
+  });
+
+  const photo = screen.getByRole('img', { name: 'Photo 1 of 3' });
+  await waitFor(() => expect(getAnimatedStyle(photo).transform).toContainEqual({ scale: 2.5 }));
 });
 
 test('sharing exports the photo on screen after the confirmation', async () => {
