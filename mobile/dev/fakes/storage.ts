@@ -22,6 +22,7 @@ export function createFakeSecureStore(storage: TextStorage): SecureStoreGateway 
 }
 
 export function createFakeCache(storage: TextStorage): CacheGateway {
+  // The cast holds because only updateRecords writes CACHE_KEY, and it writes string values.
   const readRecords = () =>
     JSON.parse(storage.getItem(CACHE_KEY) ?? '{}') as Record<string, string>;
   return {

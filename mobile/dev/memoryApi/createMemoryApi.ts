@@ -45,11 +45,13 @@ export function createMemoryApi() {
   const sockets = new Set<SocketHandlers>();
 
   function parseRequest(config: InternalAxiosRequestConfig<string | undefined>): ApiRequest {
+    // JSON.parse and axios's `params` are untyped. The routes read only string fields of either.
     const body = JSON.parse(config.data ?? '{}') as ApiRequest['input'];
+    const params = config.params as ApiRequest['input'];
     return {
       method: (config.method ?? 'get').toUpperCase(),
       path: (config.url ?? '').replace(API_URL, ''),
-      input: { ...body, ...(config.params as ApiRequest['input']) },
+      input: { ...body, ...params },
       session: [...state.sessions].find(
         ({ accessToken }) => config.headers.Authorization === `Bearer ${accessToken}`,
       ),
