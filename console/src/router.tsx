@@ -1,33 +1,33 @@
 import { createBrowserRouter, Navigate, type RouteObject } from 'react-router';
 import { NotFoundPage, RouteErrorPage } from './components/layout/ErrorPages';
-import { lazyComponent } from './lazyComponent';
+import { createLazyComponent } from './createLazyComponent';
 import { RequireSession } from './session/RequireSession';
 import { restoreSession } from './session/sessionLifecycle';
 import { RequireAdmin, StartRedirect } from './session/routeGuards';
 
 // A route's `lazy` loads as soon as the URL matches, which would add the page to the download of
-// the sign-in form that is shown in its place. Routes that need a session use `lazyComponent`.
+// the sign-in form that is shown in its place. Routes that need a session use `createLazyComponent`.
 
 const dossierTabRoutes: RouteObject[] = [
   {
     index: true,
-    Component: lazyComponent(
+    Component: createLazyComponent(
       async () => (await import('./pages/appointments/AppointmentsTab')).AppointmentsTab,
     ),
   },
   {
     path: 'scans',
-    Component: lazyComponent(async () => (await import('./pages/scans/ScansTab')).ScansTab),
+    Component: createLazyComponent(async () => (await import('./pages/scans/ScansTab')).ScansTab),
   },
   {
     path: 'documents',
-    Component: lazyComponent(
+    Component: createLazyComponent(
       async () => (await import('./pages/documents/DocumentsTab')).DocumentsTab,
     ),
   },
   {
     path: 'access-log',
-    Component: lazyComponent(
+    Component: createLazyComponent(
       async () => (await import('./pages/accessLog/DossierAccessLogTab')).DossierAccessLogTab,
     ),
   },
@@ -36,17 +36,19 @@ const dossierTabRoutes: RouteObject[] = [
 const adminRoutes: RouteObject[] = [
   {
     path: 'profile',
-    Component: lazyComponent(
+    Component: createLazyComponent(
       async () => (await import('./pages/practice/PracticeProfilePage')).PracticeProfilePage,
     ),
   },
   {
     path: 'staff',
-    Component: lazyComponent(async () => (await import('./pages/practice/StaffPage')).StaffPage),
+    Component: createLazyComponent(
+      async () => (await import('./pages/practice/StaffPage')).StaffPage,
+    ),
   },
   {
     path: 'access-log',
-    Component: lazyComponent(
+    Component: createLazyComponent(
       async () => (await import('./pages/accessLog/AccessLogPage')).AccessLogPage,
     ),
   },
@@ -56,20 +58,26 @@ const practiceRoutes: RouteObject[] = [
   { index: true, element: <Navigate to="agenda" replace /> },
   {
     path: 'agenda',
-    Component: lazyComponent(async () => (await import('./pages/agenda/AgendaPage')).AgendaPage),
+    Component: createLazyComponent(
+      async () => (await import('./pages/agenda/AgendaPage')).AgendaPage,
+    ),
   },
   {
     path: 'clients',
-    Component: lazyComponent(async () => (await import('./pages/clients/ClientsPage')).ClientsPage),
+    Component: createLazyComponent(
+      async () => (await import('./pages/clients/ClientsPage')).ClientsPage,
+    ),
   },
   {
     path: 'clients/:dossierId',
-    Component: lazyComponent(async () => (await import('./pages/dossier/DossierPage')).DossierPage),
+    Component: createLazyComponent(
+      async () => (await import('./pages/dossier/DossierPage')).DossierPage,
+    ),
     children: dossierTabRoutes,
   },
   {
     path: 'account',
-    Component: lazyComponent(
+    Component: createLazyComponent(
       async () => (await import('./pages/account/StaffAccountPage')).StaffAccountPage,
     ),
   },
@@ -80,13 +88,13 @@ const signedInRoutes: RouteObject[] = [
   { index: true, Component: StartRedirect },
   {
     path: 'account',
-    Component: lazyComponent(
+    Component: createLazyComponent(
       async () => (await import('./pages/account/ClientAccountPage')).ClientAccountPage,
     ),
   },
   {
     path: 'practices/:practiceId',
-    Component: lazyComponent(async () => (await import('./components/layout/Shell')).Shell),
+    Component: createLazyComponent(async () => (await import('./components/layout/Shell')).Shell),
     children: practiceRoutes,
   },
 ];

@@ -118,11 +118,11 @@ def factory(resources):
 
 @pytest.fixture
 def deliver_messages(resources):
-    async def deliver():
+    async def run_delivery():
         async with open_context(resources) as context:
             await deliver_due_messages(context)
 
-    return deliver
+    return run_delivery
 
 
 @pytest.fixture

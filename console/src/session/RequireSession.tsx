@@ -1,10 +1,12 @@
 import { Activity, Suspense } from 'react';
-import { lazyComponent } from '@/lazyComponent';
+import { createLazyComponent } from '@/createLazyComponent';
 import { UserContext } from './contexts';
 import { useSession } from './sessionStore';
 
-const SignInPage = lazyComponent(async () => (await import('@/pages/auth/SignInPage')).SignInPage);
-const SignedInLayout = lazyComponent(
+const SignInPage = createLazyComponent(
+  async () => (await import('@/pages/auth/SignInPage')).SignInPage,
+);
+const SignedInLayout = createLazyComponent(
   async () => (await import('@/components/layout/SignedInLayout')).SignedInLayout,
 );
 

@@ -50,10 +50,10 @@ async def create_api_client(app):
     """Creates a client whose requests come from the given network address."""
     async with AsyncExitStack() as stack:
 
-        def create(network_address):
+        def build_api_client(network_address):
             transport = ASGITransport(app, client=(network_address, 1))
             client = AsyncClient(transport=transport, base_url=BASE_URL)
             stack.push_async_callback(client.aclose)
             return client
 
-        yield create
+        yield build_api_client

@@ -32,10 +32,10 @@ def run_command(resources):
     def create_resources():
         return replace(resources, database=Database(resources.settings))
 
-    async def run(*arguments):
+    async def invoke_command(*arguments):
         return await asyncio.to_thread(CliRunner().invoke, cli, arguments, obj=create_resources)
 
-    return run
+    return invoke_command
 
 
 async def fetch_invited_role(api, mailbox):

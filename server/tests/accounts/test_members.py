@@ -46,10 +46,10 @@ MEMBER_CHANGES = [StaffClient.demote_member, StaffClient.remove_member]
 
 @pytest.fixture
 def create_client(api, factory):
-    async def create(staff):
+    async def build_staff_client(staff):
         return StaffClient(api, staff.practice_id, await factory.create_staff_headers(staff))
 
-    return create
+    return build_staff_client
 
 
 @pytest.fixture
@@ -164,9 +164,9 @@ async def test_midwife_cannot_change_a_member(create_client, admin, midwife, cha
 
 @pytest.mark.parametrize("change_member", MEMBER_CHANGES)
 async def test_member_of_another_practice_is_not_found(client, factory, change_member):
-    stranger = await factory.create_staff(await factory.create_practice())
+    other_practice_member = await factory.create_staff(await factory.create_practice())
 
-    assert get_error(await change_member(client, stranger)) == (404, "not_found")
+    assert get_error(await change_member(client, other_practice_member)) == (404, "not_found")
 
 
 @pytest.mark.parametrize("change_member", MEMBER_CHANGES)

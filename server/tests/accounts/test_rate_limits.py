@@ -25,11 +25,11 @@ async def fail_logins(api, count, email=EMAIL):
 
 @pytest.fixture
 def exhaust_account_limit(create_api_client):
-    async def exhaust():
+    async def fail_account_logins():
         for index in range(rate_limits.LOGIN_BY_ACCOUNT.rate.amount // ATTEMPT_LIMIT):
             await fail_logins(create_api_client(f"198.51.100.{index}"), ATTEMPT_LIMIT)
 
-    return exhaust
+    return fail_account_logins
 
 
 @pytest.mark.parametrize("email", [EMAIL, "nobody@example.org"])

@@ -40,31 +40,31 @@ def appointment_body():
 def edit_dossier(staff_api, scenario):
     """Save the dossier's form with some fields changed."""
 
-    async def edit(url=scenario.dossier_url, **changes):
+    async def put_dossier(url=scenario.dossier_url, **changes):
         current = (await staff_api.get(url)).json()
         return await staff_api.put(url, json=current | changes)
 
-    return edit
+    return put_dossier
 
 
 @pytest.fixture
 def sync_appointments(api, scenario):
-    async def sync(since=None):
+    async def get_appointments(since=None):
         return await api.get(
             f"/dossiers/{scenario.dossier.id}/appointments",
             params={"since": since} if since else {},
             headers=scenario.client_headers,
         )
 
-    return sync
+    return get_appointments
 
 
 @pytest.fixture
 def get_client_dossiers(api, scenario):
-    async def get():
+    async def fetch_dossiers():
         return (await api.get("/dossiers", headers=scenario.client_headers)).json()
 
-    return get
+    return fetch_dossiers
 
 
 @pytest.fixture

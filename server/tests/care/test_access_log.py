@@ -21,7 +21,7 @@ def list_events(factory, scenario):
 
 @pytest.fixture
 def create_event(factory, scenario):
-    async def create(**values):
+    async def save_event(**values):
         defaults = {
             "action": "read",
             "outcome": "success",
@@ -34,27 +34,27 @@ def create_event(factory, scenario):
         }
         return await factory.save(AuditEvent(**defaults | values))
 
-    return create
+    return save_event
 
 
 @pytest.fixture
 async def get_admin_log(api, factory, scenario):
     headers = await factory.create_admin_headers(scenario.practice)
 
-    async def get(path="", **params):
+    async def fetch_admin_log(path="", **params):
         url = f"{scenario.practice_url}/access-log{path}"
         return await api.get(url, params=params, headers=headers)
 
-    return get
+    return fetch_admin_log
 
 
 @pytest.fixture
 def get_client_log(api, scenario):
-    async def get(**params):
+    async def fetch_client_log(**params):
         url = f"/dossiers/{scenario.dossier.id}/access-log"
         return (await api.get(url, params=params, headers=scenario.client_headers)).json()
 
-    return get
+    return fetch_client_log
 
 
 async def test_staff_read_is_logged_with_actor_and_address(staff_api, scenario, list_events):

@@ -7,19 +7,19 @@ from kiem.clock import get_now
 
 @pytest.fixture
 def get_agenda(staff_api, scenario):
-    async def get(first_day, last_day):
+    async def fetch_agenda(first_day, last_day):
         params = {"from": first_day, "to": last_day}
         return (await staff_api.get(f"{scenario.practice_url}/agenda", params=params)).json()
 
-    return get
+    return fetch_agenda
 
 
 @pytest.fixture
 def get_attention(staff_api, scenario):
-    async def get():
+    async def fetch_attention_items():
         return (await staff_api.get(f"{scenario.practice_url}/attention")).json()
 
-    return get
+    return fetch_attention_items
 
 
 @pytest.mark.parametrize(

@@ -16,21 +16,21 @@ async def appointment(staff_api, appointments_url, appointment_body):
 
 @pytest.fixture
 def edit_appointment(staff_api, appointments_url):
-    async def edit(appointment, **changes):
+    async def put_appointment(appointment, **changes):
         url = f"{appointments_url}/{appointment['id']}"
         return (await staff_api.put(url, json=appointment | changes)).json()
 
-    return edit
+    return put_appointment
 
 
 @pytest.fixture
 def change_status(staff_api, appointments_url):
-    async def change(appointment, status):
+    async def put_status(appointment, status):
         body = {"version": appointment["version"], "status": status}
         url = f"{appointments_url}/{appointment['id']}/status"
         return (await staff_api.put(url, json=body)).json()
 
-    return change
+    return put_status
 
 
 async def test_new_appointment_is_planned(appointment):

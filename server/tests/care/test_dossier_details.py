@@ -13,12 +13,12 @@ from kiem.models.user import SessionAudience
 
 @pytest.fixture
 def create_dossier(staff_api, scenario, dossier_body):
-    async def create(**changes):
+    async def post_dossier(**changes):
         return await staff_api.post(
             f"{scenario.practice_url}/dossiers", json=dossier_body | changes
         )
 
-    return create
+    return post_dossier
 
 
 @pytest.fixture

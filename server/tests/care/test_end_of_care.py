@@ -7,11 +7,11 @@ from kiem.clock import get_now
 
 @pytest.fixture
 def end_care(staff_api, scenario):
-    async def end(*, cancel_appointments=True, url=scenario.dossier_url):
+    async def post_end_of_care(*, cancel_appointments=True, url=scenario.dossier_url):
         body = {"cancelAppointments": cancel_appointments}
         return (await staff_api.post(f"{url}/end-of-care", json=body)).json()
 
-    return end
+    return post_end_of_care
 
 
 async def test_client_sees_the_dossier_as_archived(end_care, get_client_dossiers):

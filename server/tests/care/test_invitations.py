@@ -20,10 +20,10 @@ def dossier_url(scenario, dossier):
 
 @pytest.fixture
 def invite(staff_api, dossier_url):
-    async def send(channel="email"):
+    async def send_invitation(channel="email"):
         return await staff_api.post(f"{dossier_url}/invitation", json={"channel": channel})
 
-    return send
+    return send_invitation
 
 
 def get_code(message):

@@ -6,11 +6,11 @@ async def edit_practice(api, factory, scenario):
     headers = await factory.create_admin_headers(scenario.practice)
     current = (await api.get(scenario.practice_url, headers=headers)).json()
 
-    async def edit(**changes):
+    async def put_practice(**changes):
         response = await api.put(scenario.practice_url, json=current | changes, headers=headers)
         return response.json()
 
-    return edit
+    return put_practice
 
 
 @pytest.mark.parametrize("postcode", ["1012ab", " 1012 AB ", "1012-Ab"])

@@ -7,11 +7,11 @@ import pytest
 
 @pytest.fixture
 def count_pushes(device, deliver_messages, inbox):
-    async def count():
+    async def count_delivered_pushes():
         await deliver_messages()
         return len(inbox.find_messages(device.token))
 
-    return count
+    return count_delivered_pushes
 
 
 @pytest.mark.parametrize(("shared", "expected_count"), [(True, 1), (False, 0)])

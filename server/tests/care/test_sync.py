@@ -12,11 +12,11 @@ from kiem.schemas.appointments import ClientAppointmentList
 
 @pytest.fixture
 def create_appointment(staff_api, scenario, appointment_body):
-    async def create(**changes):
+    async def post_appointment(**changes):
         body = appointment_body | {"id": str(uuid4())} | changes
         return (await staff_api.post(f"{scenario.dossier_url}/appointments", json=body)).json()
 
-    return create
+    return post_appointment
 
 
 async def test_list_matches_its_schema(create_appointment, sync_appointments):

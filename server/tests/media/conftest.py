@@ -13,30 +13,30 @@ def staff(api, scenario):
 
 @pytest.fixture
 def get_as_client(api, scenario):
-    async def get(path, **params):
+    async def send_get_request(path, **params):
         return await api.get(path, params=params, headers=scenario.client_headers)
 
-    return get
+    return send_get_request
 
 
 @pytest.fixture
 def sync_list(get_as_client, scenario):
-    async def sync(list_name, **params):
+    async def fetch_list(list_name, **params):
         response = await get_as_client(f"/dossiers/{scenario.dossier.id}/{list_name}", **params)
         return response.raise_for_status().json()
 
-    return sync
+    return fetch_list
 
 
 @pytest.fixture
 def fetch_events(factory, scenario):
     """Return the dossier's audit events whose columns have the given values, oldest first."""
 
-    async def fetch(**values):
+    async def select_events(**values):
         statement = select(AuditEvent).filter_by(dossier_id=scenario.dossier.id, **values)
         return await factory.fetch_all(statement.order_by(AuditEvent.occurred_at))
 
-    return fetch
+    return select_events
 
 
 @pytest.fixture

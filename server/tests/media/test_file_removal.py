@@ -25,12 +25,12 @@ def purge_item(staff, admin_headers):
 
 @pytest.fixture
 def run_cleanup(resources):
-    async def run(*, after):
+    async def run_cleanup_after(*, after):
         with time_machine.travel(get_now() + after):
             async with open_context(resources) as context:
                 await delete_orphaned_files(context)
 
-    return run
+    return run_cleanup_after
 
 
 @pytest.fixture

@@ -27,21 +27,21 @@ def pause_upload(monkeypatch, storage):
     monkeypatch.setattr(storage, "put_object", put_object_after_pause)
 
     @asynccontextmanager
-    async def pause(upload):
+    async def hold_upload(upload):
         task = asyncio.create_task(upload)
         assert await asyncio.to_thread(has_started.wait, EVENT_TIMEOUT_SECONDS)
         yield task
         may_continue.set()
         await task
 
-    return pause
+    return hold_upload
 
 
 @pytest.fixture
 def start_upload(staff):
     """Announce a body of `byte_count`; return the error code and the chunks that were read."""
 
-    async def start(headers, byte_count):
+    async def send_upload(headers, byte_count):
         sent_chunks = []
 
         async def generate_body():
@@ -55,7 +55,7 @@ def start_upload(staff):
         response = await staff.send("POST", "/documents", content=generate_body(), headers=headers)
         return response.json()["code"], sent_chunks
 
-    return start
+    return send_upload
 
 
 @pytest.fixture

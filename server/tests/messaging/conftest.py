@@ -18,16 +18,16 @@ __all__ = ["live_url", "open_socket"]
 def run_service(resources):
     """Call a service function in its own committed transaction."""
 
-    async def run(function, *arguments, **keywords):
+    async def call_service(function, *arguments, **keywords):
         async with open_context(resources) as context:
             return await function(context, *arguments, **keywords)
 
-    return run
+    return call_service
 
 
 @pytest.fixture
 def create_device(factory):
-    async def create(user):
+    async def save_device(user):
         session = await factory.save(UserSession(user_id=user.id, audience="app"))
         return await factory.save(
             DeviceToken(
@@ -38,7 +38,7 @@ def create_device(factory):
             )
         )
 
-    return create
+    return save_device
 
 
 @pytest.fixture
@@ -48,7 +48,7 @@ async def device(scenario, create_device):
 
 @pytest.fixture
 def queue_invitation(factory, scenario, run_service):
-    async def queue(language="en", practice_name="De Linde", **values):
+    async def create_queued_invitation(language="en", practice_name="De Linde", **values):
         invitation = await factory.create_invitation(scenario.dossier, **values)
         await run_service(
             queue_client_invitation,
@@ -59,7 +59,7 @@ def queue_invitation(factory, scenario, run_service):
         )
         return invitation
 
-    return queue
+    return create_queued_invitation
 
 
 @pytest.fixture

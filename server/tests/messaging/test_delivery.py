@@ -40,11 +40,11 @@ def queue_notice(run_service):
 
 @pytest.fixture
 def deliver_after(deliver_messages):
-    async def deliver(**delay):
+    async def deliver_messages_after(**delay):
         with time_machine.travel(get_now() + timedelta(**delay)):
             await deliver_messages()
 
-    return deliver
+    return deliver_messages_after
 
 
 async def test_commit_triggers_delivery(queue_notice, gateways):

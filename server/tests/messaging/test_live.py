@@ -24,13 +24,13 @@ LISTENERS = (
 def wait_for_listeners(factory, live_url):
     """A listener sends a sync when it connects, which a test of silence must not count."""
 
-    async def wait(expected_count=1):
+    async def wait_for_listener_count(expected_count=1):
         statement = text(f"SELECT pid {LISTENERS} AND query = 'SELECT 1'")
         async with asyncio.timeout(10):
             while len(await factory.fetch_all(statement)) < expected_count:  # noqa: ASYNC110 - polls PostgreSQL
                 await asyncio.sleep(0.05)
 
-    return wait
+    return wait_for_listener_count
 
 
 @pytest.fixture

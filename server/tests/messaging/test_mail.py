@@ -12,12 +12,12 @@ PHONE = "+31612345678"
 
 @pytest.fixture
 def receive_message(deliver_messages, inbox):
-    async def receive():
+    async def deliver_one_message():
         await deliver_messages()
         [message] = inbox.messages
         return message
 
-    return receive
+    return deliver_one_message
 
 
 @pytest.mark.parametrize("language", Language)

@@ -28,11 +28,11 @@ def gateways(gateways):
 
 @pytest.fixture
 def create_records(resources, password_hash):
-    async def create():
+    async def save_records():
         async with open_context(resources) as context:
             return await RecordsFactory(context, password_hash).create_records()
 
-    return create
+    return save_records
 
 
 @pytest.fixture
@@ -49,8 +49,8 @@ def dump_tables(database):
         if table is not AuditEvent.__table__
     )
 
-    async def dump():
+    async def select_all_rows():
         async with database.engine.connect() as connection:
             return set(await connection.scalars(text(statement)))
 
-    return dump
+    return select_all_rows

@@ -26,7 +26,7 @@ def statements(database):
 
 @pytest.fixture
 def count_queries(api, records, statements):
-    async def count():
+    async def count_route_queries():
         query_counts = {}
         for name in READ_ROUTE_NAMES:
             request = build_request(name, records)
@@ -38,7 +38,7 @@ def count_queries(api, records, statements):
             query_counts[name] = len(statements)
         return query_counts
 
-    return count
+    return count_route_queries
 
 
 def is_client_route(route_name):

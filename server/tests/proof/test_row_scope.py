@@ -23,23 +23,23 @@ FILE_KEY_NAMES = ["key", "thumbnail_key", "document_key"]
 
 @pytest.fixture
 def send_as(api, records):
-    async def send(caller, route_name, **path):
+    async def send_request(caller, route_name, **path):
         request = build_request(route_name, records)
         request.path |= path
         return await request.send(api, records.headers[caller])
 
-    return send
+    return send_request
 
 
 @pytest.fixture
 def read_all_routes(send_as):
     """Return the text of every successful answer that `caller` gets from the read routes."""
 
-    async def read(caller):
+    async def read_responses(caller):
         responses = [await send_as(caller, name) for name in READ_ROUTE_NAMES]
         return "".join(get_text(response) for response in responses if response.is_success)
 
-    return read
+    return read_responses
 
 
 def get_text(response):

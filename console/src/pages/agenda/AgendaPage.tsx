@@ -9,7 +9,7 @@ import { PageHeader } from '@/components/layout/Headers';
 import { QueryContent } from '@/components/layout/QueryContent';
 import { Button } from '@/components/ui/Button';
 import { formatDate } from '@/formatting/dates';
-import { lazyComponent } from '@/lazyComponent';
+import { createLazyComponent } from '@/createLazyComponent';
 import { useMembership } from '@/session/contexts';
 import { AgendaDay } from './AgendaDay';
 import type { AgendaDialogTarget } from './AgendaDialog';
@@ -18,7 +18,7 @@ import { AttentionPanel } from './AttentionPanel';
 import { AGENDA_REFRESH_INTERVAL_MS } from './refreshInterval';
 import { useAgendaRange } from './useAgendaRange';
 
-const AgendaDialog = lazyComponent(async () => (await import('./AgendaDialog')).AgendaDialog);
+const AgendaDialog = createLazyComponent(async () => (await import('./AgendaDialog')).AgendaDialog);
 
 export function AgendaPage() {
   const { t } = useTranslation('agenda');

@@ -2,13 +2,13 @@ import { useTranslation } from 'react-i18next';
 import { Link } from 'react-router';
 import { AuthLayout } from '@/components/layout/AuthLayout';
 import { Alert } from '@/components/ui/Alert';
-import { lazyComponent } from '@/lazyComponent';
+import { createLazyComponent } from '@/createLazyComponent';
 import { useSecondFactor } from '@/pages/secondFactor/useSecondFactor';
 import { discardLockedSession, startSession } from '@/session/sessionLifecycle';
 import type { Session } from '@/session/sessionStore';
 import { SignInForm } from './SignInForm';
 
-const SecondFactorPage = lazyComponent(
+const SecondFactorPage = createLazyComponent(
   async () => (await import('@/pages/secondFactor/SecondFactorPage')).SecondFactorPage,
 );
 

@@ -11,7 +11,7 @@ import { Button } from '@/components/ui/Button';
 import { ChoiceChips } from '@/components/ui/ChoiceChips';
 import { SearchInput } from '@/components/ui/SearchInput';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
-import { lazyComponent } from '@/lazyComponent';
+import { createLazyComponent } from '@/createLazyComponent';
 import { useMembership } from '@/session/contexts';
 import { ClientsTable } from './ClientsTable';
 import { Pagination } from './Pagination';
@@ -19,7 +19,7 @@ import { FILTERS, useListParams } from './useListParams';
 
 const PAGE_SIZE = 25;
 
-const NewDossierDialog = lazyComponent(
+const NewDossierDialog = createLazyComponent(
   async () => (await import('@/pages/dossier/form/NewDossierDialog')).NewDossierDialog,
 );
 

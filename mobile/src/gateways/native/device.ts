@@ -18,7 +18,7 @@ import type { Unsubscribe } from '../network';
 const MAX_BLUR_INTENSITY = 1;
 
 /** Ignores iOS's "inactive", which a Face ID prompt or the notification centre causes. */
-function onBackgroundChange(isTarget: boolean, handler: () => void): Unsubscribe {
+function subscribeToBackgroundChange(isTarget: boolean, handler: () => void): Unsubscribe {
   let isBackground = AppState.currentState === 'background';
   const subscription = AppState.addEventListener('change', (state) => {
     if (state === 'inactive' || isBackground === (state === 'background')) return;
@@ -31,8 +31,8 @@ function onBackgroundChange(isTarget: boolean, handler: () => void): Unsubscribe
 export const lifecycleGateway: LifecycleGateway = {
   // React Native's performance.now() counts from the device's start, so it spans app launches.
   readClock: () => ({ wallTime: Date.now(), monotonicTime: performance.now() }),
-  onForeground: (handler) => onBackgroundChange(false, handler),
-  onBackground: (handler) => onBackgroundChange(true, handler),
+  onForeground: (handler) => subscribeToBackgroundChange(false, handler),
+  onBackground: (handler) => subscribeToBackgroundChange(true, handler),
 };
 
 export const displayGateway: DisplayGateway = {

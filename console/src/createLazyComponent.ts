@@ -1,6 +1,6 @@
 import { lazy, type ComponentType } from 'react';
 
 /** `React.lazy` for a named export. The module loads when the component first renders. */
-export function lazyComponent<Props>(loadComponent: () => Promise<ComponentType<Props>>) {
+export function createLazyComponent<Props>(loadComponent: () => Promise<ComponentType<Props>>) {
   return lazy(async () => ({ default: await loadComponent() }));
 }
