@@ -1,23 +1,8 @@
+import { getMaxFontScale } from './maxFontScale';
+
 // react-native-web gives each outermost Text this attribute; an export has no readable class names.
 const TEXT_SELECTOR = '[dir="auto"], input, textarea';
 const SCALED_PROPERTIES = ['font-size', 'line-height'];
-
-/** Reads the limit from the props of the enclosing Text, because it does not reach the DOM. */
-function getMaxScale(element: Element): number {
-  const fiberKey = Object.keys(element).find((key) => key.startsWith('__reactFiber$'));
-  let fiber = fiberKey && (Reflect.get(element, fiberKey) as Fiber | undefined);
-  for (let depth = 0; fiber && depth < 6; depth++, fiber = fiber.return) {
-    const maxScale = fiber.memoizedProps?.maxFontSizeMultiplier;
-    if (fiber.memoizedProps?.allowFontScaling === false) return 1;
-    if (maxScale) return maxScale;
-  }
-  return Infinity;
-}
-
-interface Fiber {
-  return?: Fiber;
-  memoizedProps?: { maxFontSizeMultiplier?: number; allowFontScaling?: boolean };
-}
 
 /** Enlarges text as the OS setting does, which react-native-web does not implement. */
 export function simulateFontScale(fontScale: number): void {
@@ -27,8 +12,9 @@ export function simulateFontScale(fontScale: number): void {
   function scaleElement(element: HTMLElement): void {
     if (scaledElements.has(element)) return;
     scaledElements.add(element);
-    const scale = Math.min(fontScale, getMaxScale(element));
     const computedStyle = getComputedStyle(element);
+    const maxScale = getMaxFontScale(parseFloat(computedStyle.fontSize), element.dataset.testid);
+    const scale = Math.min(fontScale, maxScale);
     const sizes = SCALED_PROPERTIES.map((name) => parseFloat(computedStyle.getPropertyValue(name)));
     SCALED_PROPERTIES.forEach((name, index) => {
       const size = sizes[index];

@@ -4,11 +4,11 @@ import { View } from 'react-native';
 
 import { Touchable } from '../components/controls/Touchable';
 import { Icon } from '../components/surfaces/Icon';
-import { AppText } from '../components/text/AppText';
+import { BarText } from '../components/text/BarText';
 import { useHaptics } from '../hooks/device/useHaptics';
 import { TONES } from '../theme/colors';
 import { createThemedStyles } from '../theme/createThemedStyles';
-import { BAR_MAX_FONT_SCALE, spacing } from '../theme/metrics';
+import { spacing } from '../theme/metrics';
 import { useTheme } from '../theme/useTheme';
 
 const TABS = [
@@ -52,14 +52,9 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
             <View style={[styles.pill, { backgroundColor: pillColor }]}>
               <Icon name={icon} color={color} />
             </View>
-            <AppText
-              variant="small"
-              color={color}
-              numberOfLines={1}
-              maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
-            >
+            <BarText variant="small" color={color} numberOfLines={1}>
               {t(labelKey)}
-            </AppText>
+            </BarText>
           </Touchable>
         );
       })}

@@ -8,3 +8,5 @@ export const TOUCH_TARGET = 44;
 
 /** Text in a bar that does not scroll grows only this much, to leave room for the content. */
 export const BAR_MAX_FONT_SCALE = 1.2;
+export const CODE_MAX_FONT_SCALE = 1.2;
+export const CHIP_MAX_FONT_SCALE = 1.5;

@@ -1,11 +1,12 @@
 import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
 import type { ColorName } from '../../theme/colors';
-import { BAR_MAX_FONT_SCALE, CONTROL_HEIGHT, spacing, TOUCH_TARGET } from '../../theme/metrics';
+import { CONTROL_HEIGHT, spacing, TOUCH_TARGET } from '../../theme/metrics';
 import { useIsCompactLayout } from '../../theme/useIsCompactLayout';
 import { useTheme } from '../../theme/useTheme';
 import { Icon, type IconName } from '../surfaces/Icon';
 import { AppText } from '../text/AppText';
+import { BarText } from '../text/BarText';
 import { Touchable } from './Touchable';
 
 interface ButtonProps {
@@ -39,6 +40,7 @@ export function Button({
 }: ButtonProps) {
   const { colors } = useTheme();
   const isCompact = useIsCompactLayout();
+  const LabelText = isInBar ? BarText : AppText;
   const foreground: ColorName = variant === 'filled' ? 'onPrimary' : tone;
   return (
     <Touchable
@@ -57,15 +59,14 @@ export function Button({
     >
       {isBusy && <ActivityIndicator aria-hidden color={colors[foreground]} />}
       {icon && !isBusy && !isCompact && <Icon name={icon} color={foreground} size={20} />}
-      <AppText
+      <LabelText
         variant={size === 'small' ? 'captionStrong' : 'label'}
         color={foreground}
         align="center"
-        {...(isInBar && { maxFontSizeMultiplier: BAR_MAX_FONT_SCALE })}
         style={styles.label}
       >
         {label}
-      </AppText>
+      </LabelText>
     </Touchable>
   );
 }

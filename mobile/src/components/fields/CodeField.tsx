@@ -3,6 +3,7 @@ import { StyleSheet, type TextInputProps } from 'react-native';
 
 import { useLanguage } from '../../i18n/useLanguage';
 import { getFontSet } from '../../theme/fonts';
+import { CODE_MAX_FONT_SCALE } from '../../theme/metrics';
 import { TextField, type TextFieldProps } from './TextField';
 
 const KEYBOARD_PROPS = {
@@ -21,7 +22,8 @@ export function CodeField<Values extends FieldValues>({ kind, ...props }: CodeFi
     <TextField
       autoCorrect={false}
       isLeftToRight
-      maxFontSizeMultiplier={1.2}
+      testID="code-input"
+      maxFontSizeMultiplier={CODE_MAX_FONT_SCALE}
       style={[styles.code, fontStyle]}
       {...KEYBOARD_PROPS[kind]}
       {...props}

@@ -4,9 +4,9 @@ import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createThemedStyles } from '../../theme/createThemedStyles';
-import { BAR_MAX_FONT_SCALE, SCREEN_INSET, spacing, TOUCH_TARGET } from '../../theme/metrics';
+import { SCREEN_INSET, spacing, TOUCH_TARGET } from '../../theme/metrics';
 import { IconButton } from '../controls/IconButton';
-import { AppText } from '../text/AppText';
+import { BarText } from '../text/BarText';
 import { ACCENT_TAG } from '../text/Heading';
 
 interface TopBarProps {
@@ -37,16 +37,15 @@ export function TopBar({ isOpaque, title, onBack }: TopBarProps) {
         <View style={styles.row}>
           <IconButton icon="chevron-back" accessibilityLabel={t('common.back')} onPress={onBack} />
           {title ? (
-            <AppText
+            <BarText
               aria-hidden
               variant="label"
               align="center"
               numberOfLines={1}
-              maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
               style={styles.title}
             >
               {title.split(ACCENT_TAG).join('')}
-            </AppText>
+            </BarText>
           ) : null}
         </View>
       )}

@@ -22,6 +22,7 @@ export function Icon({ name, color = 'text', size = 22 }: IconProps) {
   const isMirrored = isRightToLeft && DIRECTIONAL_NAME.test(name);
   return (
     <Ionicons
+      testID="icon"
       aria-hidden
       name={name}
       size={size}

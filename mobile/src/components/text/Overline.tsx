@@ -10,7 +10,13 @@ export function Overline({ children, color = 'accent', ...textProps }: OverlineP
   const language = useLanguage();
   return (
     // The label keeps screen readers from spelling out uppercase words.
-    <AppText variant="overline" color={color} accessibilityLabel={children} {...textProps}>
+    <AppText
+      testID="overline-text"
+      variant="overline"
+      color={color}
+      accessibilityLabel={children}
+      {...textProps}
+    >
       {convertToUpperCase(children, language)}
     </AppText>
   );

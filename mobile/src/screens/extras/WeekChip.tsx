@@ -4,7 +4,7 @@ import { Touchable } from '../../components/controls/Touchable';
 import { AppText } from '../../components/text/AppText';
 import { useHaptics } from '../../hooks/device/useHaptics';
 import { createThemedStyles } from '../../theme/createThemedStyles';
-import { radius, TOUCH_TARGET } from '../../theme/metrics';
+import { CHIP_MAX_FONT_SCALE, radius, TOUCH_TARGET } from '../../theme/metrics';
 
 interface WeekChipProps {
   week: number;
@@ -31,7 +31,8 @@ export function WeekChip({ week, isSelected, isOnCard, onSelect }: WeekChipProps
       <AppText
         variant="label"
         color={isSelected ? 'onPrimary' : 'text'}
-        maxFontSizeMultiplier={1.5}
+        testID="chip-text"
+        maxFontSizeMultiplier={CHIP_MAX_FONT_SCALE}
       >
         {week}
       </AppText>

@@ -5,8 +5,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '../../../components/controls/IconButton';
 import { AppText } from '../../../components/text/AppText';
+import { BarText } from '../../../components/text/BarText';
 import { useDateFormatter } from '../../../i18n/useDateFormatter';
-import { BAR_MAX_FONT_SCALE, SCREEN_INSET, spacing } from '../../../theme/metrics';
+import { SCREEN_INSET, spacing } from '../../../theme/metrics';
 
 interface GalleryFooterProps {
   study: Schema<'ClientScanStudy'>;
@@ -38,15 +39,9 @@ export function GalleryFooter({ study, index, onIndexChange }: GalleryFooterProp
             onPress={() => onIndexChange(index - 1)}
           />
         )}
-        <AppText
-          variant="caption"
-          color="textSecondary"
-          align="center"
-          maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
-          style={styles.date}
-        >
+        <BarText variant="caption" color="textSecondary" align="center" style={styles.date}>
           {formatDate(study.date)}
-        </AppText>
+        </BarText>
         {hasPages && (
           <IconButton
             icon="chevron-forward"

@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '../../../components/controls/IconButton';
-import { AppText } from '../../../components/text/AppText';
-import { BAR_MAX_FONT_SCALE, spacing, TOUCH_TARGET } from '../../../theme/metrics';
+import { BarText } from '../../../components/text/BarText';
+import { spacing, TOUCH_TARGET } from '../../../theme/metrics';
 
 interface ViewerHeaderProps {
   title: string;
@@ -26,23 +26,12 @@ export function ViewerHeader({ title, subtitle, onClose, action }: ViewerHeaderP
         onPress={onClose}
       />
       <View style={styles.texts}>
-        <AppText
-          role="heading"
-          variant="label"
-          align="center"
-          numberOfLines={2}
-          maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
-        >
+        <BarText role="heading" variant="label" align="center" numberOfLines={2}>
           {title}
-        </AppText>
-        <AppText
-          variant="caption"
-          color="textSecondary"
-          align="center"
-          maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
-        >
+        </BarText>
+        <BarText variant="caption" color="textSecondary" align="center">
           {subtitle}
-        </AppText>
+        </BarText>
       </View>
       <View style={styles.action}>{action}</View>
     </View>
