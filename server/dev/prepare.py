@@ -13,7 +13,7 @@ from dev.environment import CONSOLE_URL, DevelopmentEnvironment
 from dev.sample_data import SAMPLE_INVITE_CODES, SAMPLE_LOGINS, SAMPLE_PASSWORD, seed_sample_data
 from dev.temporary_database import connect_to_server, get_database_url
 from kiem.context import Resources, open_context
-from kiem.database import migrate_database
+from kiem.migration import migrate_database
 from kiem.models.practice import Practice
 
 

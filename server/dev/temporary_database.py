@@ -9,7 +9,7 @@ import psycopg
 from psycopg import sql
 from sqlalchemy import make_url
 
-from kiem.database import migrate_database
+from kiem.migration import migrate_database
 
 DEFAULT_DATABASE_URL = "postgresql://kiem:kiem@127.0.0.1:5432/kiem"
 

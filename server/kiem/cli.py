@@ -10,9 +10,10 @@ import typer
 from pydantic import TypeAdapter, ValidationError
 
 from kiem.context import Context, Resources, open_context
-from kiem.database import Database, migrate_database
+from kiem.database import Database
 from kiem.errors import ApiError
 from kiem.gateways.production import create_production_gateways
+from kiem.migration import migrate_database
 from kiem.models.user import Language
 from kiem.schemas.fields import Email
 from kiem.schemas.practices import PracticeCreate

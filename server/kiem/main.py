@@ -1,5 +1,6 @@
 """Builds the API. Production runs `uvicorn --factory kiem.main:create_production_app`."""
 
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
@@ -20,6 +21,8 @@ from kiem.services.live import LiveHub
 from kiem.services.messages.delivery import deliver_due_messages
 from kiem.settings import ProductionSettings, Settings
 from kiem.tasks.runner import create_job_runner
+
+GC_ALLOCATION_THRESHOLD = 50_000
 
 
 def create_app(settings: Settings, gateways: Gateways) -> FastAPI:
@@ -56,4 +59,12 @@ def create_production_app() -> FastAPI:
     app = create_app(settings, gateways)
     # Last, so that a configuration error is still printed with its message.
     forward_library_logs()
+    _tune_garbage_collector()
     return app
+
+
+def _tune_garbage_collector() -> None:
+    """By default it rescans every start-up object about once a second, and pauses all requests."""
+    gc.collect()
+    gc.freeze()
+    gc.set_threshold(GC_ALLOCATION_THRESHOLD)

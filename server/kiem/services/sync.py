@@ -9,7 +9,6 @@ from uuid import UUID
 from sqlalchemy import (
     BigInteger,
     ColumnElement,
-    Executable,
     Row,
     Text,
     bindparam,
@@ -22,6 +21,7 @@ from sqlalchemy import (
 from kiem.access.audit import Activity, is_client_read_logged, record_activity
 from kiem.access.client import is_shared_item, refuse_client, select_client_dossiers
 from kiem.access.sessions import authenticate_caller
+from kiem.compiled_query import CompiledQuery
 from kiem.context import Resources, open_context
 from kiem.models.audit import AuditAction, AuditObjectType
 from kiem.models.dossier import Dossier, DossierItem
@@ -43,13 +43,11 @@ class SyncReader:
     claims: AccessClaims
     network_address: str | None
 
-    async def fetch_rows(self, statement: Executable, **parameters: object) -> Sequence[Row[Any]]:
-        """Run `statement`, which must start from `CLIENT_DOSSIERS`."""
+    async def fetch_rows(self, query: CompiledQuery, **parameters: object) -> Sequence[Row[Any]]:
+        """Run `query`, which must start from `CLIENT_DOSSIERS`."""
+        parameters["session_id"] = self.claims.session_id
         async with self.resources.database.autocommit_engine.connect() as connection:
-            result = await connection.execute(
-                statement, {"session_id": self.claims.session_id, **parameters}
-            )
-            return result.all()
+            return await query.fetch_rows(connection, parameters)
 
     async def record_reads(self, activities: Sequence[Activity]) -> None:
         """Log `activities`. Raises 401 when the session has ended."""
@@ -84,16 +82,16 @@ class SyncListQuery:
             DOSSIER_CURSOR,
         )
         self.object_type = object_type
-        self.statement = CLIENT_DOSSIERS.where(
-            Dossier.id == bindparam("dossier_id")
-        ).with_only_columns(
-            cast(list_json, Text).label("body"),
-            is_client_read_logged(object_type).label("is_logged"),
+        self.query = CompiledQuery(
+            CLIENT_DOSSIERS.where(Dossier.id == bindparam("dossier_id")).with_only_columns(
+                cast(list_json, Text).label("body"),
+                is_client_read_logged(object_type).label("is_logged"),
+            )
         )
 
     async def fetch_json(self, reader: SyncReader, dossier_id: UUID, since: str | None) -> str:
         since_time = EPOCH + timedelta(microseconds=int(since or 0))
-        rows = await reader.fetch_rows(self.statement, dossier_id=dossier_id, since=since_time)
+        rows = await reader.fetch_rows(self.query, dossier_id=dossier_id, since=since_time)
         activity = Activity(AuditAction.READ, self.object_type, dossier_id)
         if not rows:
             await reader.refuse_read(activity)

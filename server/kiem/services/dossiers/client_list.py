@@ -1,6 +1,7 @@
 """`GET /dossiers`: the one request of a sync that finds nothing new."""
 
 from kiem.access.audit import Activity, is_client_read_logged
+from kiem.compiled_query import CompiledQuery
 from kiem.models.audit import AuditAction, AuditObjectType
 from kiem.models.dossier import Dossier
 from kiem.models.practice import Practice
@@ -9,7 +10,7 @@ from kiem.schemas.practices import PracticeDetails
 from kiem.services.columns import build_json_object, get_schema_columns
 from kiem.services.sync import CLIENT_DOSSIERS, DOSSIER_CURSOR, SyncReader
 
-SELECT_CLIENT_DOSSIERS = (
+SELECT_CLIENT_DOSSIERS = CompiledQuery(
     CLIENT_DOSSIERS.join(Practice)
     .with_only_columns(
         *get_schema_columns(ClientDossier, Dossier),
