@@ -1,7 +1,7 @@
-from collections.abc import Sequence
-from typing import Any
+from typing import Any, cast
 
-from sqlalchemy import Row, Select
+import asyncpg
+from sqlalchemy import Select
 from sqlalchemy.ext.asyncio import AsyncConnection, create_async_engine
 
 # An engine connects on first use, and this one is never used.
@@ -9,10 +9,10 @@ DIALECT = create_async_engine("postgresql+asyncpg://").dialect
 
 
 class CompiledQuery:
-    """A query that is turned into SQL once.
+    """A query that SQLAlchemy turns into SQL once, and that asyncpg then runs directly.
 
-    For a large statement, SQLAlchemy's own cache lookup takes a tenth of a request. Values go to
-    asyncpg and come back unconverted, so use this only with types that asyncpg handles itself.
+    SQLAlchemy's cache lookup and result handling took a quarter of a sync request. Values pass
+    unconverted, so use this only with types that asyncpg handles itself.
     """
 
     def __init__(self, statement: Select[*tuple[Any, ...]]) -> None:
@@ -23,7 +23,11 @@ class CompiledQuery:
 
     async def fetch_rows(
         self, connection: AsyncConnection, parameters: dict[str, object]
-    ) -> Sequence[Row[*tuple[Any, ...]]]:
+    ) -> list[asyncpg.Record]:
+        pooled_connection = await connection.get_raw_connection()
+        # SQLAlchemy cannot type the connection of a driver; DIALECT says which one it is.
+        driver_connection = cast("asyncpg.Connection", pooled_connection.driver_connection)
         values = self.constants | parameters
-        arguments = tuple(values[name] for name in self.parameter_names)
-        return (await connection.exec_driver_sql(self.sql, arguments)).all()
+        return await driver_connection.fetch(
+            self.sql, *(values[name] for name in self.parameter_names)
+        )

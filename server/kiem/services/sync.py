@@ -6,10 +6,10 @@ from datetime import UTC, datetime, timedelta
 from typing import Any
 from uuid import UUID
 
+from asyncpg import Record
 from sqlalchemy import (
     BigInteger,
     ColumnElement,
-    Row,
     Text,
     bindparam,
     cast,
@@ -43,7 +43,7 @@ class SyncReader:
     claims: AccessClaims
     network_address: str | None
 
-    async def fetch_rows(self, query: CompiledQuery, **parameters: object) -> Sequence[Row[Any]]:
+    async def fetch_rows(self, query: CompiledQuery, **parameters: object) -> list[Record]:
         """Run `query`, which must start from `CLIENT_DOSSIERS`."""
         parameters["session_id"] = self.claims.session_id
         async with self.resources.database.autocommit_engine.connect() as connection:
@@ -95,7 +95,7 @@ class SyncListQuery:
         activity = Activity(AuditAction.READ, self.object_type, dossier_id)
         if not rows:
             await reader.refuse_read(activity)
-        if not rows[0].is_logged:
+        if not rows[0]["is_logged"]:
             await reader.record_reads([activity])
-        body: str = rows[0].body
+        body: str = rows[0]["body"]
         return body

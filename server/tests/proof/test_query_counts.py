@@ -1,6 +1,7 @@
 import pytest
 from sqlalchemy import event
 
+from kiem.compiled_query import CompiledQuery
 from kiem.context import open_context
 from tests.proof.access_matrix import list_allowed_callers
 from tests.proof.records import Caller, RecordsFactory
@@ -10,12 +11,18 @@ ADDED_ROW_COUNT = 5
 
 
 @pytest.fixture
-def statements(database):
+def statements(database, monkeypatch):
     executed_statements = []
 
     def record_statement(statement, **_):
         executed_statements.append(statement)
 
+    async def record_compiled_query(query, *arguments):
+        record_statement(query.sql)
+        return await fetch_rows(query, *arguments)
+
+    fetch_rows = CompiledQuery.fetch_rows
+    monkeypatch.setattr(CompiledQuery, "fetch_rows", record_compiled_query)
     engines = [database.engine.sync_engine, database.autocommit_engine.sync_engine]
     for engine in engines:
         event.listen(engine, "before_cursor_execute", record_statement, named=True)

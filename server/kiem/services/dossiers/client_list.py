@@ -25,11 +25,11 @@ SELECT_CLIENT_DOSSIERS = CompiledQuery(
 async def list_client_dossiers(reader: SyncReader) -> list[ClientDossier]:
     rows = await reader.fetch_rows(SELECT_CLIENT_DOSSIERS)
     unlogged_reads = [
-        Activity(AuditAction.READ, AuditObjectType.DOSSIER, row.id)
+        Activity(AuditAction.READ, AuditObjectType.DOSSIER, row["id"])
         for row in rows
-        if not row.is_logged
+        if not row["is_logged"]
     ]
     # No rows can also mean that the session has ended, which `record_reads` answers with 401.
     if unlogged_reads or not rows:
         await reader.record_reads(unlogged_reads)
-    return [ClientDossier.model_validate(row._asdict()) for row in rows]
+    return [ClientDossier.model_validate(dict(row)) for row in rows]
