@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import UTC, datetime, timedelta
-from typing import Any
+from typing import Any, NoReturn
 from uuid import UUID
 
 from asyncpg import Record
@@ -56,7 +56,7 @@ class SyncReader:
             for activity in activities:
                 await record_activity(context, caller.actor, activity)
 
-    async def refuse_read(self, activity: Activity) -> None:
+    async def refuse_read(self, activity: Activity) -> NoReturn:
         """Raise 401 when the session has ended, and else 404."""
         async with open_context(self.resources, self.network_address) as context:
             await refuse_client(context, await authenticate_caller(context, self.claims), activity)
