@@ -64,7 +64,7 @@ def create_production_app() -> FastAPI:
 
 
 def _tune_garbage_collector() -> None:
-    """By default it rescans every start-up object about once a second, and pauses all requests."""
+    """A full collection pauses all requests, and by default it rescans every start-up object."""
     gc.collect()
     gc.freeze()
     gc.set_threshold(GC_ALLOCATION_THRESHOLD)
